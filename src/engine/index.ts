@@ -1,0 +1,2 @@
+export { calculateGcd } from './numbers/integers';
+export { Rational } from './numbers/rational';

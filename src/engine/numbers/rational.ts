@@ -1,0 +1,214 @@
+import { calculateGcd, estimateLog2, getAbsoluteInteger, getPowerOfTen } from './integers';
+
+const DECIMAL_PATTERN = /^([+-]?)(\d*)\.?(\d*)(?:[eE]([+-]?\d+))?$/;
+const DOUBLE_DIGIT_COUNT = 20;
+
+/**
+ * An immutable fraction in lowest terms with a positive denominator. No method limits the size of
+ * its result, and Hermes limits BigInt to 65,536 bits, so callers bound their operands.
+ */
+export class Rational {
+  static readonly ZERO = new Rational(0n, 1n);
+  static readonly ONE = new Rational(1n, 1n);
+  static readonly HUNDRED = new Rational(100n, 1n);
+
+  readonly numerator: bigint;
+  readonly denominator: bigint;
+
+  private constructor(numerator: bigint, denominator: bigint) {
+    this.numerator = numerator;
+    this.denominator = denominator;
+  }
+
+  /** Returns numerator / denominator. Both are integers. */
+  static of(numerator: bigint | number, denominator: bigint | number = 1n): Rational {
+    const dividend = BigInt(numerator);
+    const divisor = BigInt(denominator);
+    if (divisor === 1n) return new Rational(dividend, 1n);
+    if (divisor === 0n) throw new RangeError(`denominator must be nonzero, got ${dividend}/0`);
+    const gcd = calculateGcd(dividend, divisor);
+    const signedGcd = divisor < 0n ? -gcd : gcd;
+    return new Rational(dividend / signedGcd, divisor / signedGcd);
+  }
+
+  /** Parses canonical text such as `-12.5`, `1E-7` or `5/9`. User input needs parseNumberInput. */
+  static parse(text: string): Rational {
+    const slashIndex = text.indexOf('/');
+    if (slashIndex >= 0) {
+      const dividend = Rational.parse(text.slice(0, slashIndex));
+      return dividend.divide(Rational.parse(text.slice(slashIndex + 1)));
+    }
+    const match = DECIMAL_PATTERN.exec(text);
+    if (match === null || (match[2] === '' && match[3] === '')) {
+      throw new SyntaxError(`text must be a decimal or a fraction, got "${text}"`);
+    }
+    const digits = BigInt(match[2] + match[3]);
+    const decimalPlaces = match[3].length - Number(match[4] ?? 0);
+    return Rational.fromScaledInteger(match[1] === '-' ? -digits : digits, decimalPlaces);
+  }
+
+  /** Returns the shortest decimal that reads back as the finite double `value`. */
+  static fromNumber(value: number): Rational {
+    return Rational.parse(String(value));
+  }
+
+  /** Returns scaledInteger / 10^decimalPlaces: (12345n, 2) is 123.45. */
+  static fromScaledInteger(scaledInteger: bigint, decimalPlaces: number): Rational {
+    if (decimalPlaces === 0) return new Rational(scaledInteger, 1n);
+    if (decimalPlaces < 0) return new Rational(scaledInteger * getPowerOfTen(-decimalPlaces), 1n);
+    return Rational.of(scaledInteger, getPowerOfTen(decimalPlaces));
+  }
+
+  add(other: Rational): Rational {
+    if (this.denominator === other.denominator) {
+      return Rational.of(this.numerator + other.numerator, this.denominator);
+    }
+    // Knuth, TAOCP 4.5.1: only a factor of the denominators' gcd can cancel.
+    const sharedFactor = calculateGcd(this.denominator, other.denominator);
+    const thisCofactor = this.denominator / sharedFactor;
+    const sum =
+      this.numerator * (other.denominator / sharedFactor) + other.numerator * thisCofactor;
+    const gcd = sharedFactor === 1n ? 1n : calculateGcd(sum, sharedFactor);
+    return new Rational(sum / gcd, thisCofactor * (other.denominator / gcd));
+  }
+
+  subtract(other: Rational): Rational {
+    return this.add(other.negate());
+  }
+
+  multiply(other: Rational): Rational {
+    const firstGcd = other.isInteger() ? 1n : calculateGcd(this.numerator, other.denominator);
+    const secondGcd = this.isInteger() ? 1n : calculateGcd(other.numerator, this.denominator);
+    return new Rational(
+      (this.numerator / firstGcd) * (other.numerator / secondGcd),
+      (this.denominator / secondGcd) * (other.denominator / firstGcd),
+    );
+  }
+
+  /** Throws RangeError when `other` is 0. */
+  divide(other: Rational): Rational {
+    return this.multiply(other.invert());
+  }
+
+  invert(): Rational {
+    if (this.isZero()) throw new RangeError('divisor must be nonzero, got 0');
+    return this.numerator < 0n
+      ? new Rational(-this.denominator, -this.numerator)
+      : new Rational(this.denominator, this.numerator);
+  }
+
+  negate(): Rational {
+    return new Rational(-this.numerator, this.denominator);
+  }
+
+  abs(): Rational {
+    return this.numerator < 0n ? this.negate() : this;
+  }
+
+  /** `exponent` is an integer of either sign. */
+  pow(exponent: number): Rational {
+    if (exponent < 0) return this.invert().pow(-exponent);
+    return new Rational(this.numerator ** BigInt(exponent), this.denominator ** BigInt(exponent));
+  }
+
+  /** Returns -1, 0 or 1 as this value is less than, equal to or greater than `other`. */
+  compare(other: Rational): number {
+    const left = this.numerator * other.denominator;
+    const right = other.numerator * this.denominator;
+    if (left === right) return 0;
+    return left < right ? -1 : 1;
+  }
+
+  equals(other: Rational): boolean {
+    return this.numerator === other.numerator && this.denominator === other.denominator;
+  }
+
+  /** Returns -1, 0 or 1. */
+  sign(): number {
+    if (this.isZero()) return 0;
+    return this.numerator < 0n ? -1 : 1;
+  }
+
+  isZero(): boolean {
+    return this.numerator === 0n;
+  }
+
+  isInteger(): boolean {
+    return this.denominator === 1n;
+  }
+
+  trunc(): bigint {
+    return this.numerator / this.denominator;
+  }
+
+  floor(): bigint {
+    return this.numerator < 0n && !this.isInteger() ? this.trunc() - 1n : this.trunc();
+  }
+
+  ceil(): bigint {
+    return this.numerator > 0n && !this.isInteger() ? this.trunc() + 1n : this.trunc();
+  }
+
+  /** Rounds half away from zero. */
+  round(): bigint {
+    return this.toScaledInteger(0);
+  }
+
+  /** Returns this value times 10^decimalPlaces, rounded half away from zero: cents for 2. */
+  toScaledInteger(decimalPlaces: number): bigint {
+    const scale = getPowerOfTen(Math.abs(decimalPlaces));
+    const dividend = getAbsoluteInteger(
+      decimalPlaces > 0 ? this.numerator * scale : this.numerator,
+    );
+    const divisor = decimalPlaces < 0 ? this.denominator * scale : this.denominator;
+    const magnitude = (2n * dividend + divisor) / (2n * divisor);
+    return this.numerator < 0n ? -magnitude : magnitude;
+  }
+
+  /** Rounds half away from zero. */
+  roundToDecimalPlaces(decimalPlaces: number): Rational {
+    return Rational.fromScaledInteger(this.toScaledInteger(decimalPlaces), decimalPlaces);
+  }
+
+  /** Returns log10(|this|) to double precision; 0 for 0. */
+  estimateLog10(): number {
+    return (estimateLog2(this.numerator) - estimateLog2(this.denominator)) * Math.log10(2);
+  }
+
+  toNumber(): number {
+    const numerator = Number(this.numerator);
+    const denominator = Number(this.denominator);
+    if (Number.isSafeInteger(numerator) && Number.isSafeInteger(denominator)) {
+      return numerator / denominator;
+    }
+    const decimalPlaces = DOUBLE_DIGIT_COUNT - Math.floor(this.estimateLog10());
+    return Number(`${this.toScaledInteger(decimalPlaces)}e${-decimalPlaces}`);
+  }
+
+  /** Returns ungrouped decimal text with `decimalPlaces` (0 or more), rounded half away from zero. */
+  toFixed(decimalPlaces: number): string {
+    const scaledInteger = this.toScaledInteger(decimalPlaces);
+    if (decimalPlaces === 0) return String(scaledInteger);
+    const sign = scaledInteger < 0n ? '-' : '';
+    const digits = String(getAbsoluteInteger(scaledInteger)).padStart(decimalPlaces + 1, '0');
+    return `${sign}${digits.slice(0, -decimalPlaces)}.${digits.slice(-decimalPlaces)}`;
+  }
+
+  /** Returns lossless text that `parse` reads: `7`, `0.125` or `1/3`. */
+  toString(): string {
+    if (this.isInteger()) return String(this.numerator);
+    const decimalPlaces = countTerminatingDecimalPlaces(this.denominator);
+    return decimalPlaces === null
+      ? `${this.numerator}/${this.denominator}`
+      : this.toFixed(decimalPlaces);
+  }
+}
+
+/** Returns the length of the decimal expansion of 1/denominator, or null when it repeats. */
+function countTerminatingDecimalPlaces(denominator: bigint): number | null {
+  const powerOfTwo = denominator & -denominator;
+  const oddPart = denominator / powerOfTwo;
+  const exponentOfFive = Math.round(estimateLog2(oddPart) / Math.log2(5));
+  if (5n ** BigInt(exponentOfFive) !== oddPart) return null;
+  return Math.max(Math.round(estimateLog2(powerOfTwo)), exponentOfFive);
+}
