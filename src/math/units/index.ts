@@ -1,0 +1,3 @@
+export { UNIT_CATEGORIES, type Unit, type UnitCategory } from './unit';
+export { findUnits, getUnitsBySpelling, normalizeUnitName, searchUnits } from './unitLookup';
+export { getCategoryUnits, getUnit, isUnitId, UNITS } from './unitTable';
