@@ -1,0 +1,9 @@
+/** Returns `undefined` when `json` is null or malformed. */
+export function parseJson(json: string | null): unknown {
+  if (json === null) return undefined;
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
