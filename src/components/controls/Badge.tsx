@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles, radius, spacing } from '../../theme';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  isAccented?: boolean;
+}
+
+export function Badge({ label, isAccented = false }: BadgeProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, isAccented && styles.accented]}>
+      <Text
+        variant="captionSmall"
+        size={12}
+        weight={600}
+        color={isAccented ? 'accent' : 'textSecondary'}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  badge: {
+    minHeight: 24,
+    minWidth: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.xs,
+    backgroundColor: colors.surfaceBase,
+  },
+  accented: { backgroundColor: colors.accentSubtle },
+}));

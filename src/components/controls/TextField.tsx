@@ -1,0 +1,114 @@
+import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, type TextInput as NativeTextInput, View } from 'react-native';
+
+import { createThemedStyles, radius, sizes, spacing, useLayout } from '../../theme';
+import { FieldError } from './FieldError';
+import { Text } from './Text';
+import { TextInput, type TextInputProps } from './TextInput';
+
+const FOCUS_RING_INSET = 4;
+
+export interface TextFieldProps extends TextInputProps {
+  /** Shown before the label. */
+  leading?: ReactNode;
+  /** Shown under the label. */
+  caption?: string;
+  /** A unit after the value. */
+  suffix?: string;
+  errorMessage?: string | null;
+}
+
+/** A list row with a label, a right-aligned input, a focus ring and an error beneath. */
+export function TextField({
+  leading,
+  caption,
+  suffix,
+  errorMessage,
+  ref,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { isLargeText } = useLayout();
+  const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<NativeTextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as NativeTextInput);
+
+  return (
+    <View>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
+        style={[styles.row, isLargeText && styles.stacked]}
+      >
+        {isFocused || errorMessage ? (
+          <View style={[styles.ring, errorMessage ? styles.invalidRing : null]} />
+        ) : null}
+        <View style={[styles.labelGroup, !isLargeText && styles.inlineLabelGroup]}>
+          {leading}
+          <View style={styles.labels}>
+            <Text aria-hidden>{inputProps.label}</Text>
+            {caption ? (
+              <Text variant="caption" color="textSecondary">
+                {caption}
+              </Text>
+            ) : null}
+          </View>
+        </View>
+        <View style={[styles.valueGroup, !isLargeText && styles.inlineValueGroup]}>
+          <TextInput
+            ref={inputRef}
+            variant="value"
+            {...inputProps}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[styles.input, !isLargeText && styles.inlineInput, style]}
+          />
+          {suffix ? (
+            <Text variant="label" weight={400} size={15} color="textSecondary">
+              {suffix}
+            </Text>
+          ) : null}
+        </View>
+      </Pressable>
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', paddingTop: spacing.md },
+  ring: {
+    position: 'absolute',
+    inset: FOCUS_RING_INSET,
+    borderRadius: radius.xl - FOCUS_RING_INSET,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    pointerEvents: 'none',
+  },
+  invalidRing: { borderColor: colors.danger },
+  labelGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inlineLabelGroup: { maxWidth: '60%' },
+  labels: { flexShrink: 1 },
+  valueGroup: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  inlineValueGroup: { flex: 1 },
+  input: { flex: 1, minHeight: sizes.touchTarget },
+  inlineInput: { textAlign: 'right' },
+}));

@@ -1,0 +1,17 @@
+export { Badge } from './Badge';
+export { Button } from './Button';
+export { ButtonRow } from './ButtonRow';
+export { Chip } from './Chip';
+export { FieldError } from './FieldError';
+export { Icon } from './Icon';
+export { IconButton } from './IconButton';
+export { type Option, OptionList, OptionPicker } from './OptionPicker';
+export { PressedOverlay } from './PressedOverlay';
+export { SearchField } from './SearchField';
+export { SegmentedControl } from './SegmentedControl';
+export { SelectionIndicator } from './SelectionIndicator';
+export { Stepper } from './Stepper';
+export { SwitchRow } from './SwitchRow';
+export { Text, type TextProps } from './Text';
+export { TextField, type TextFieldProps } from './TextField';
+export { TextInput, type TextInputProps } from './TextInput';

@@ -1,0 +1,13 @@
+export { BottomSheet } from './BottomSheet';
+export { ConfirmDialog } from './ConfirmDialog';
+export { EmptyState } from './EmptyState';
+export { InputPanel } from './InputPanel';
+export { Divider, ListGroup } from './ListGroup';
+export { ListRow } from './ListRow';
+export { navigateBack, NavigationBar } from './NavigationBar';
+export { SectionHeader } from './SectionHeader';
+export { dismissToast, showToast } from './Toast';
+export { ToastHost } from './ToastHost';
+export { useAnnouncement } from './useAnnouncement';
+export { useBackHandler } from './useBackHandler';
+export { useCopyText } from './useCopyText';

@@ -1,0 +1,19 @@
+import Copy from 'lucide-react-native/icons/copy';
+import { useCallback } from 'react';
+
+import { useServices } from '../../services/ServicesProvider';
+import { showToast } from './Toast';
+
+/** Returns a function that copies text to the clipboard and reports the outcome in a toast. */
+export function useCopyText(): (text: string) => void {
+  const { clipboard } = useServices();
+  return useCallback(
+    (text) => {
+      clipboard.writeText(text).then(
+        () => showToast({ message: 'Copied', icon: Copy }),
+        () => showToast({ message: 'Couldn’t copy. Try again.' }),
+      );
+    },
+    [clipboard],
+  );
+}
