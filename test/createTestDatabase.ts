@@ -52,3 +52,16 @@ export async function createTestDatabase(
   });
   return { ...connection, sqlite };
 }
+
+export function readEntryRows({ sqlite }: TestDatabase): unknown[] {
+  return sqlite.prepare('select * from history_entries order by sequence').all();
+}
+
+/** Makes every write that needs another page fail with SQLITE_FULL. Returns the inverse operation. */
+export function fillDisk({ sqlite }: TestDatabase): () => void {
+  const originalLimit = sqlite.pragma('max_page_count', { simple: true });
+  sqlite.exec('vacuum');
+  // SQLite raises a lower limit to the current page count.
+  sqlite.pragma('max_page_count = 1');
+  return () => void sqlite.pragma(`max_page_count = ${originalLimit}`);
+}
