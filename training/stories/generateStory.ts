@@ -1,0 +1,102 @@
+import type { TrainingExample } from '../generator/trainingExample';
+import { deriveFormula, listVariables, VARIABLE_PATTERN } from './deriveFormula';
+import { expandTemplate } from './expandTemplate';
+import { STORIES } from './families';
+import { formatLiterals, insertLiterals } from './formatNumbers';
+import { inflectText } from './inflection';
+import { insertWords } from './insertWords';
+import { capitalizeSentences, joinSentences, normalizeSpacing } from './joinSentences';
+import { evaluateFormula, sampleNumberStyle, sampleVariables } from './sampleVariables';
+import { pickInteger, pickItem, shuffleItems } from './sampling';
+import type { Random, Story } from './story';
+
+/** Text with its choices resolved and its placeholders unfilled. */
+interface Draft {
+  text: string;
+  statedVariables: string[];
+  formula: string;
+}
+
+const MAX_ATTEMPT_COUNT = 2000;
+const MAX_FACT_ATTEMPT_COUNT = 4;
+const VAGUE_PROBABILITY = 0.15;
+const DISTRACTOR_PROBABILITY = 0.3;
+const PAST_TENSE_PROBABILITY = 0.6;
+
+const WEIGHTED_STORIES = STORIES.flatMap((story) => Array<Story>(story.weight ?? 1).fill(story));
+const derivedFormulas = new Map<string, string | null>();
+
+export function generateStory(random: Random): TrainingExample {
+  const story = pickItem(WEIGHTED_STORIES, random);
+  const targets = Object.keys(story.questions);
+  return renderStory(story, pickItem([targets[0], ...targets], random), random);
+}
+
+/** Renders a problem that asks for target, which is a key of story.questions. */
+export function renderStory(story: Story, target: string, random: Random): TrainingExample {
+  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
+    const draft = createDraft(story, target, random);
+    const example = draft && fillDraft(draft, story, target, random);
+    if (example) return example;
+  }
+  throw new Error(`Story ${story.id} has no solvable rendering for target "${target}"`);
+}
+
+function createDraft(story: Story, target: string, random: Random): Draft | null {
+  const orderedFacts = story.facts.map((fact) => expandFact(fact, target, random));
+  const facts = story.isUnordered ? shuffleItems(orderedFacts, random) : orderedFacts;
+  if (random() < DISTRACTOR_PROBABILITY) {
+    const distractor = expandFact(story.distractors ?? '<aside>', target, random);
+    facts.splice(pickInteger(0, facts.length, random), 0, distractor);
+  }
+  const question = expandTemplate(story.questions[target], random).trim();
+  const text = joinSentences(facts.filter(Boolean), question, random);
+
+  const statedVariables = ['x', 'y', ...Object.keys(story.variables)].filter((name) =>
+    text.includes(`{${name}}`),
+  );
+  const cacheKey = `${story.id} ${target} ${statedVariables.join()}`;
+  if (!derivedFormulas.has(cacheKey)) {
+    derivedFormulas.set(cacheKey, deriveFormula(story, target, statedVariables));
+  }
+  const formula = derivedFormulas.get(cacheKey);
+  return formula ? { text, statedVariables, formula } : null;
+}
+
+/** Returns '' when the fact cannot be told without stating the target's value. */
+function expandFact(template: string, target: string, random: Random): string {
+  for (let attempt = 0; attempt < MAX_FACT_ATTEMPT_COUNT; attempt++) {
+    const fact = expandTemplate(template, random).replace(/(\$?)\{(\w+)\?\}/g, (_, sign, name) => {
+      if (name !== target && random() >= VAGUE_PROBABILITY) return `${sign}{${name}}`;
+      return sign ? 'some money' : 'some';
+    });
+    if (!fact.includes(`{${target}}`)) return fact.trim();
+  }
+  return '';
+}
+
+function fillDraft(
+  { text, statedVariables, formula }: Draft,
+  story: Story,
+  target: string,
+  random: Random,
+): TrainingExample | null {
+  const style = sampleNumberStyle(random);
+  const values = sampleVariables(story, style, random);
+  const allValues = [...values.values(), evaluateFormula(formula, values)];
+  if (!allValues.every((value) => Number.isFinite(value) && (story.isSigned || value > 0))) {
+    return null;
+  }
+  const literals = formatLiterals(story, statedVariables, values, style, random);
+  if (!literals) return null;
+
+  const wordedText = normalizeSpacing(insertWords(text, story, statedVariables, random));
+  const inflectedText = inflectText(wordedText, random() < PAST_TENSE_PROBABILITY);
+  return {
+    ...insertLiterals(capitalizeSentences(inflectedText), literals, listVariables(formula), random),
+    intent: 'word_arithmetic',
+    expression: formula.replace(VARIABLE_PATTERN, (name) => literals.get(name)?.source ?? name),
+    conceptId: null,
+    groupId: `story/${story.id}/${target}`,
+  };
+}
