@@ -4,6 +4,17 @@ import { defineTextField, storedValueSchema, type ToolDefinition } from '../tool
 
 export const fractionsTool = {
   title: 'Exact Fractions',
-  inputSchema: z.object({ text: defineTextField() }),
+  inputSchema: z.object({
+    mode: z.enum(['calculate', 'convert']).default('calculate'),
+    leftWhole: defineTextField(),
+    leftNumerator: defineTextField(),
+    leftDenominator: defineTextField(),
+    operation: z.enum(['add', 'subtract', 'multiply', 'divide']).default('add'),
+    rightWhole: defineTextField(),
+    rightNumerator: defineTextField(),
+    rightDenominator: defineTextField(),
+    /** The decimal, repeating decimal, fraction or mixed number to convert. */
+    value: defineTextField(),
+  }),
   outputSchema: z.object({ result: storedValueSchema }),
 } satisfies ToolDefinition;

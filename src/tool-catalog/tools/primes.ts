@@ -4,6 +4,9 @@ import { defineTextField, storedValueSchema, type ToolDefinition } from '../tool
 
 export const primesTool = {
   title: 'Primes & Factors',
-  inputSchema: z.object({ text: defineTextField() }),
-  outputSchema: z.object({ result: storedValueSchema }),
+  inputSchema: z.object({ number: defineTextField() }),
+  outputSchema: z.object({
+    isPrime: z.boolean(),
+    factors: z.array(z.object({ prime: storedValueSchema, exponent: z.int().positive() })),
+  }),
 } satisfies ToolDefinition;

@@ -4,6 +4,17 @@ import { defineTextField, storedValueSchema, type ToolDefinition } from '../tool
 
 export const statisticsTool = {
   title: 'Statistics',
-  inputSchema: z.object({ text: defineTextField() }),
-  outputSchema: z.object({ result: storedValueSchema }),
+  inputSchema: z.object({
+    /** The list as typed or pasted. */
+    values: defineTextField(),
+    /** The decimal mark of values. Null follows the settings. */
+    decimalSeparator: z.enum(['.', ',']).nullable().default(null),
+  }),
+  outputSchema: z.object({
+    count: z.int().positive(),
+    mean: storedValueSchema,
+    median: storedValueSchema,
+    sampleStdev: storedValueSchema.nullable(),
+    populationStdev: storedValueSchema,
+  }),
 } satisfies ToolDefinition;

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const TRANSITION = { duration: 250, easing: Easing.out(Easing.cubic) };
+
+/** Stretches values to length by repeating or dropping evenly spaced entries. */
+function resampleValues(values: number[], length: number): number[] {
+  return Array.from(
+    { length },
+    (_, index) => values[Math.floor((index * values.length) / length)] ?? 0,
+  );
+}
+
+/** Returns a shared value that moves to values on the UI thread whenever their content changes. */
+export function useInterpolatedValues(values: number[]): SharedValue<number[]> {
+  const interpolatedValues = useSharedValue(values);
+  const serializedValues = JSON.stringify(values);
+
+  useEffect(() => {
+    const targetValues: number[] = JSON.parse(serializedValues);
+    // withTiming animates arrays element by element, so both must have the same length.
+    interpolatedValues.set(resampleValues(interpolatedValues.get(), targetValues.length));
+    interpolatedValues.set(withTiming(targetValues, TRANSITION));
+  }, [interpolatedValues, serializedValues]);
+
+  return interpolatedValues;
+}
