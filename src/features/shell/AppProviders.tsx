@@ -6,9 +6,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { showToast, ToastHost } from '../../components/structure';
 import { AppStateProvider } from '../../state/AppStateProvider';
 import { EditorProvider } from '../../state/editor/EditorProvider';
+import { ToolInputsProvider } from '../../state/tool-inputs/ToolInputsProvider';
 import { createThemedStyles } from '../../theme';
 
-function showStorageError(message: string): void {
+function showError(message: string): void {
   showToast({ message, icon: CircleAlert });
 }
 
@@ -17,8 +18,10 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
-        <AppStateProvider onError={showStorageError}>
-          <EditorProvider>{children}</EditorProvider>
+        <AppStateProvider onError={showError}>
+          <EditorProvider>
+            <ToolInputsProvider onError={showError}>{children}</ToolInputsProvider>
+          </EditorProvider>
         </AppStateProvider>
         <ToastHost />
       </KeyboardProvider>

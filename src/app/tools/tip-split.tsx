@@ -1,0 +1,1 @@
+export { TipSplitScreen as default } from '../../features/tools/tip-split/TipSplitScreen';

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { PressedOverlay, Text } from '../../../components/controls';
+import { createThemedStyles, radius, spacing, useLayout } from '../../../theme';
+import { getToolTitle, type ToolId } from '../../../tool-catalog';
+import { ToolIllustration } from './ToolIllustration';
+
+const TABLET_SCALE = 1.3;
+
+interface ToolTileProps {
+  toolId: ToolId;
+  onPress: () => void;
+}
+
+export function ToolTile({ toolId, onPress }: ToolTileProps): ReactNode {
+  const styles = useStyles();
+  const { isCompact, isTablet } = useLayout();
+  const title = getToolTitle(toolId);
+  const phoneFontSize = isCompact ? 12 : 14;
+  return (
+    <Pressable
+      role="button"
+      aria-label={title}
+      onPress={onPress}
+      style={[styles.tile, isCompact && styles.compactTile, isTablet && styles.tabletTile]}
+    >
+      {({ pressed }) => (
+        <>
+          {pressed && <PressedOverlay borderRadius={radius.xl} />}
+          <ToolIllustration toolId={toolId} scale={isTablet ? TABLET_SCALE : 1} />
+          <Text
+            variant="label"
+            size={isTablet ? 16 : phoneFontSize}
+            weight={600}
+            style={!isTablet && styles.title}
+          >
+            {title}
+          </Text>
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minHeight: 104,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.md,
+    borderRadius: radius.xl,
+    backgroundColor: colors.surfaceRaised,
+  },
+  compactTile: {
+    minHeight: 96,
+    paddingLeft: spacing.sm + 2,
+    paddingRight: 2,
+    paddingVertical: spacing.sm + 2,
+    borderRadius: radius.lg,
+  },
+  tabletTile: { minHeight: 132, paddingLeft: spacing.lg, paddingVertical: spacing.lg },
+  title: { lineHeight: 17 },
+}));
