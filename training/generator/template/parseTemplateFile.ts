@@ -7,7 +7,7 @@
  * @phrases meal = lunch|dinner     defines a phrase list; `+=` extends it
  * @slot bill money 10 300          name, sampler, min, max; the role is the name without its digit suffix
  * @slot paid:payment money 1 2 of bill     an explicit role, and a range relative to another slot
- * @expression {bill}[+{rate}%]     a bracketed part applies when its slots were rendered
+ * @expression {bill}[+{rate}]      a bracketed part applies when its slots were rendered
  * @weight 2                        relative sampling weight of each template
  * @frame <opener> <body>           wraps each template, which is <body>
  * a pattern [=> expression]

@@ -127,7 +127,7 @@ class TemplateRenderer {
           throw new ReferenceError(`slot ${name} is not in the question of ${this.template.id}`);
         }
         const { value, source = String(value) } = this.getSlotValue(name);
-        return /^[\d.]+$/.test(source) ? source : `(${source})`;
+        return /^[\d.]+%?$/.test(source) ? source : `(${source})`;
       });
   }
 }

@@ -81,7 +81,7 @@ function samplePercent(random: Random, min: number, max: number): SampledValue {
   const value = (isInteger ? sampleInteger : sampleDecimal)(random, min, max);
   const format = random.pick(random.nextBoolean(0.06) ? RARE_PERCENT_FORMATS : PERCENT_FORMATS);
   const digits = format.includes('%') ? String(value) : formatNumber(random, value);
-  return { value, text: format.replace('#', digits) };
+  return { value, source: `${value}%`, text: format.replace('#', digits) };
 }
 
 function sampleFraction(random: Random): SampledValue {
