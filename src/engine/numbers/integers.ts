@@ -1,5 +1,7 @@
 const MAX_SAFE_INTEGER = BigInt(Number.MAX_SAFE_INTEGER);
 const BITS_PER_HEX_DIGIT = 4;
+/** The leading bits of 2^x that are correct when x is a logarithm from estimateLog2. */
+const RELIABLE_ESTIMATE_BITS = 32;
 
 export function getAbsoluteInteger(value: bigint): bigint {
   return value < 0n ? -value : value;
@@ -41,4 +43,46 @@ export function estimateLog2(value: bigint): number {
 
 export function getPowerOfTen(exponent: number): bigint {
   return 10n ** BigInt(exponent);
+}
+
+/** Returns the integer whose `degree`-th power is `value` (0 or more), or null when none exists. */
+export function findIntegerRoot(value: bigint, degree: bigint): bigint | null {
+  if (value <= 1n) return value;
+  const rootLog2 = estimateLog2(value) / Number(degree);
+  if (rootLog2 < 0.5) return null;
+
+  const shift = Math.max(0, Math.floor(rootLog2) - RELIABLE_ESTIMATE_BITS);
+  let root = BigInt(Math.round(2 ** (rootLog2 - shift)));
+  if (shift > 0) {
+    // Newton's iteration decreases monotonically from an overestimate to the floor of the root.
+    let nextRoot = (root + 1n) << BigInt(shift);
+    do {
+      root = nextRoot;
+      nextRoot = ((degree - 1n) * root + value / root ** (degree - 1n)) / degree;
+    } while (nextRoot < root);
+  }
+  return root ** degree === value ? root : null;
+}
+
+/** Writes the positive safe integer `value` as squareRoot^2 * squarefreePart. */
+export function extractSquareFactor(value: number): { squareRoot: number; squarefreePart: number } {
+  let squareRoot = 1;
+  let squarefreePart = 1;
+  let cofactor = value;
+  for (let divisor = 2; divisor * divisor * divisor <= cofactor; divisor += 1) {
+    if (cofactor % divisor !== 0) continue;
+    while (cofactor % (divisor * divisor) === 0) {
+      cofactor /= divisor * divisor;
+      squareRoot *= divisor;
+    }
+    if (cofactor % divisor === 0) {
+      cofactor /= divisor;
+      squarefreePart *= divisor;
+    }
+  }
+  // The cofactor has at most two prime factors, so it is either a square or squarefree.
+  const cofactorRoot = Math.round(Math.sqrt(cofactor));
+  return cofactorRoot * cofactorRoot === cofactor
+    ? { squareRoot: squareRoot * cofactorRoot, squarefreePart }
+    : { squareRoot, squarefreePart: squarefreePart * cofactor };
 }

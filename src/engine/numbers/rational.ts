@@ -2,6 +2,8 @@ import { calculateGcd, estimateLog2, getAbsoluteInteger, getPowerOfTen } from '.
 
 const DECIMAL_PATTERN = /^([+-]?)(\d*)\.?(\d*)(?:[eE]([+-]?\d+))?$/;
 const DOUBLE_DIGIT_COUNT = 20;
+/** A longer expansion could exceed the BigInt limit of Hermes, so toString writes a fraction. */
+const MAX_TERMINATING_DECIMAL_PLACES = 1000;
 
 /**
  * An immutable fraction in lowest terms with a positive denominator. No method limits the size of
@@ -198,7 +200,7 @@ export class Rational {
   toString(): string {
     if (this.isInteger()) return String(this.numerator);
     const decimalPlaces = countTerminatingDecimalPlaces(this.denominator);
-    return decimalPlaces === null
+    return decimalPlaces === null || decimalPlaces > MAX_TERMINATING_DECIMAL_PLACES
       ? `${this.numerator}/${this.denominator}`
       : this.toFixed(decimalPlaces);
   }

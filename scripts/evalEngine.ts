@@ -1,0 +1,32 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import { evaluateCase, isExpectedOutput, type EngineCase } from './engine-cases/engineCase';
+
+const { values: options, positionals } = parseArgs({
+  options: { output: { type: 'string' } },
+  allowPositionals: true,
+});
+const [casesPath = 'test/cases/engine.jsonl'] = positionals;
+
+const cases = readFileSync(casesPath, 'utf8')
+  .split('\n')
+  .filter((line) => line.trim() !== '')
+  .map((line): EngineCase => JSON.parse(line));
+const outputs = cases.map(evaluateCase);
+
+if (options.output !== undefined) {
+  writeFileSync(options.output, outputs.map((output) => `${JSON.stringify(output)}\n`).join(''));
+}
+
+let passedCount = 0;
+cases.forEach((engineCase, index) => {
+  const expected = engineCase.expected ?? engineCase.expectedError;
+  if (isExpectedOutput(engineCase, outputs[index])) {
+    passedCount += 1;
+  } else if (expected !== undefined) {
+    const received = JSON.stringify(outputs[index]);
+    console.log(`${engineCase.expression}: expected ${expected}, received ${received}`);
+  }
+});
+console.log(`Score: ${passedCount} of ${cases.length} cases`);
