@@ -1,7 +1,8 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { evaluateCase, isExpectedOutput, type EngineCase } from './engine-cases/engineCase';
+import { evaluateCase, isExpectedOutput } from './engine-cases/engineCase';
+import { readEngineCases } from './engine-cases/readEngineCases';
 
 const { values: options, positionals } = parseArgs({
   options: { output: { type: 'string' } },
@@ -9,10 +10,7 @@ const { values: options, positionals } = parseArgs({
 });
 const [casesPath = 'test/cases/engine.jsonl'] = positionals;
 
-const cases = readFileSync(casesPath, 'utf8')
-  .split('\n')
-  .filter((line) => line.trim() !== '')
-  .map((line): EngineCase => JSON.parse(line));
+const cases = readEngineCases(casesPath);
 const outputs = cases.map(evaluateCase);
 
 if (options.output !== undefined) {

@@ -47,9 +47,9 @@ export function calculateSqrt(value: Value, pass: Pass): Value {
 
   const rational = getExactRational(value);
   // sqrt(n / d) = sqrt(n d) / d
-  const product = rational === null ? Infinity : Number(rational.numerator * rational.denominator);
-  if (rational !== null && product <= MAX_RADICAND) {
-    const { squareRoot, squarefreePart } = extractSquareFactor(product);
+  if (rational !== null && rational.numerator * rational.denominator <= BigInt(MAX_RADICAND)) {
+    const radicand = Number(rational.numerator * rational.denominator);
+    const { squareRoot, squarefreePart } = extractSquareFactor(radicand);
     return createExact(Rational.of(squareRoot, rational.denominator), squarefreePart);
   }
   return (

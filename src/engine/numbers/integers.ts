@@ -1,5 +1,10 @@
 const MAX_SAFE_INTEGER = BigInt(Number.MAX_SAFE_INTEGER);
-const BITS_PER_HEX_DIGIT = 4;
+/** Shifting a value of at least minValue by bitCount leaves a double's 53 bits. */
+const SHIFT_STEPS = [4096, 512, 64, 8].map((bitCount) => ({
+  bitCount,
+  minValue: MAX_SAFE_INTEGER << BigInt(bitCount),
+}));
+const SMALL_POWERS_OF_TEN = Array.from({ length: 100 }, (_, exponent) => 10n ** BigInt(exponent));
 /** The leading bits of 2^x that are correct when x is a logarithm from estimateLog2. */
 const RELIABLE_ESTIMATE_BITS = 32;
 
@@ -17,6 +22,7 @@ export function calculateGcd(first: bigint, second: bigint): bigint {
     divisor = remainder;
   }
   if (divisor === 0n) return dividend;
+  if (divisor === 1n) return 1n;
 
   // The remaining iterations fit in doubles, which Hermes divides without allocating.
   let smallDividend = Number(divisor);
@@ -32,22 +38,37 @@ export function calculateGcd(first: bigint, second: bigint): bigint {
 /** Returns log2(|value|) to double precision, also beyond the double range; 0 for 0. */
 export function estimateLog2(value: bigint): number {
   if (value === 0n) return 0;
-  const magnitude = Math.abs(Number(value));
-  if (Number.isFinite(magnitude)) return Math.log2(magnitude);
+  let leadingBits = getAbsoluteInteger(value);
+  if (leadingBits <= MAX_SAFE_INTEGER) return Math.log2(Number(leadingBits));
 
-  const leadingDigitCount = 13;
-  const hexDigits = getAbsoluteInteger(value).toString(16);
-  const leadingValue = parseInt(hexDigits.slice(0, leadingDigitCount), 16);
-  return Math.log2(leadingValue) + (hexDigits.length - leadingDigitCount) * BITS_PER_HEX_DIGIT;
+  // Number() is wrong from 2^63 in some versions of Hermes, so only 53 to 61 bits are converted.
+  let shift = 0;
+  for (const { bitCount, minValue } of SHIFT_STEPS) {
+    while (leadingBits >= minValue) {
+      leadingBits >>= BigInt(bitCount);
+      shift += bitCount;
+    }
+  }
+  return Math.log2(Number(leadingBits)) + shift;
 }
 
 export function getPowerOfTen(exponent: number): bigint {
-  return 10n ** BigInt(exponent);
+  return SMALL_POWERS_OF_TEN[exponent] ?? 10n ** BigInt(exponent);
+}
+
+/** `divisor` must divide `dividend`. Hermes takes quadratic time even to divide by 1. */
+export function divideExactly(dividend: bigint, divisor: bigint): bigint {
+  return divisor === 1n ? dividend : dividend / divisor;
+}
+
+export function isSafeInteger(value: bigint): boolean {
+  return getAbsoluteInteger(value) <= MAX_SAFE_INTEGER;
 }
 
 /** Returns the integer whose `degree`-th power is `value` (0 or more), or null when none exists. */
 export function findIntegerRoot(value: bigint, degree: bigint): bigint | null {
   if (value <= 1n) return value;
+  if (!isSafeInteger(degree)) return null;
   const rootLog2 = estimateLog2(value) / Number(degree);
   if (rootLog2 < 0.5) return null;
 

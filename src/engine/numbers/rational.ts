@@ -1,4 +1,11 @@
-import { calculateGcd, estimateLog2, getAbsoluteInteger, getPowerOfTen } from './integers';
+import {
+  calculateGcd,
+  divideExactly,
+  estimateLog2,
+  getAbsoluteInteger,
+  getPowerOfTen,
+  isSafeInteger,
+} from './integers';
 
 const DECIMAL_PATTERN = /^([+-]?)(\d*)\.?(\d*)(?:[eE]([+-]?\d+))?$/;
 const DOUBLE_DIGIT_COUNT = 20;
@@ -30,7 +37,7 @@ export class Rational {
     if (divisor === 0n) throw new RangeError(`denominator must be nonzero, got ${dividend}/0`);
     const gcd = calculateGcd(dividend, divisor);
     const signedGcd = divisor < 0n ? -gcd : gcd;
-    return new Rational(dividend / signedGcd, divisor / signedGcd);
+    return new Rational(divideExactly(dividend, signedGcd), divideExactly(divisor, signedGcd));
   }
 
   /** Parses canonical text such as `-12.5`, `1E-7` or `5/9`. User input needs parseNumberInput. */
@@ -67,11 +74,15 @@ export class Rational {
     }
     // Knuth, TAOCP 4.5.1: only a factor of the denominators' gcd can cancel.
     const sharedFactor = calculateGcd(this.denominator, other.denominator);
-    const thisCofactor = this.denominator / sharedFactor;
+    const thisCofactor = divideExactly(this.denominator, sharedFactor);
     const sum =
-      this.numerator * (other.denominator / sharedFactor) + other.numerator * thisCofactor;
+      this.numerator * divideExactly(other.denominator, sharedFactor) +
+      other.numerator * thisCofactor;
     const gcd = sharedFactor === 1n ? 1n : calculateGcd(sum, sharedFactor);
-    return new Rational(sum / gcd, thisCofactor * (other.denominator / gcd));
+    return new Rational(
+      divideExactly(sum, gcd),
+      thisCofactor * divideExactly(other.denominator, gcd),
+    );
   }
 
   subtract(other: Rational): Rational {
@@ -82,8 +93,8 @@ export class Rational {
     const firstGcd = other.isInteger() ? 1n : calculateGcd(this.numerator, other.denominator);
     const secondGcd = this.isInteger() ? 1n : calculateGcd(other.numerator, this.denominator);
     return new Rational(
-      (this.numerator / firstGcd) * (other.numerator / secondGcd),
-      (this.denominator / secondGcd) * (other.denominator / firstGcd),
+      divideExactly(this.numerator, firstGcd) * divideExactly(other.numerator, secondGcd),
+      divideExactly(this.denominator, secondGcd) * divideExactly(other.denominator, firstGcd),
     );
   }
 
@@ -140,7 +151,7 @@ export class Rational {
   }
 
   trunc(): bigint {
-    return this.numerator / this.denominator;
+    return this.isInteger() ? this.numerator : this.numerator / this.denominator;
   }
 
   floor(): bigint {
@@ -178,10 +189,8 @@ export class Rational {
   }
 
   toNumber(): number {
-    const numerator = Number(this.numerator);
-    const denominator = Number(this.denominator);
-    if (Number.isSafeInteger(numerator) && Number.isSafeInteger(denominator)) {
-      return numerator / denominator;
+    if (isSafeInteger(this.numerator) && isSafeInteger(this.denominator)) {
+      return Number(this.numerator) / Number(this.denominator);
     }
     const decimalPlaces = DOUBLE_DIGIT_COUNT - Math.floor(this.estimateLog10());
     return Number(`${this.toScaledInteger(decimalPlaces)}e${-decimalPlaces}`);
