@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
+import { formatExpression } from '../../engine';
 import { useFormatOptions } from '../../state/settings/useSettings';
 import { useTheme } from '../../theme';
 import { Text, type TextProps } from '../controls';
-import { getExpressionSegments } from './expressionSegments';
+
+/** The capture group makes split() return each operator at an odd index. */
+const OPERATOR_PATTERN = /( (?:[+−×÷]|mod) |\^)/;
 
 interface ExpressionTextProps extends Omit<TextProps, 'children'> {
   /** Engine source text. */
@@ -19,18 +22,19 @@ export function ExpressionText({
   ...textProps
 }: ExpressionTextProps): ReactNode {
   const { colors } = useTheme();
-  const segments = getExpressionSegments(source, useFormatOptions());
+  const text = formatExpression(source, useFormatOptions());
+  if (!hasAccentOperators) return <Text {...textProps}>{text}</Text>;
   return (
     <Text {...textProps}>
-      {segments.map(({ text, role, isSpaced, sourceEnd }) => {
-        const spacedText = isSpaced ? ` ${text} ` : text;
-        if (role !== 'operator' || !hasAccentOperators) return spacedText;
-        return (
-          <NativeText key={sourceEnd} style={{ color: colors.accent }}>
-            {spacedText}
+      {text.split(OPERATOR_PATTERN).map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <NativeText key={index} style={{ color: colors.accent }}>
+            {part}
           </NativeText>
-        );
-      })}
+        ),
+      )}
     </Text>
   );
 }

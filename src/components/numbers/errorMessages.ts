@@ -37,7 +37,7 @@ function quoteText(text: string): string {
   return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
 }
 
-function getArgumentCountMessage(name: string | undefined): string {
+function getArgumentCountMessage(name: string): string {
   const definition = FUNCTION_DEFINITIONS.find((candidate) => candidate.name === name);
   if (!definition) return 'A function has the wrong number of values';
   const { minArgumentCount: min, maxArgumentCount: max } = definition;
@@ -49,6 +49,8 @@ function getArgumentCountMessage(name: string | undefined): string {
 export function getErrorMessage(error: EngineError | InputError): string {
   const subject = 'fragment' in error ? error.fragment : error.name;
   const quotedSubject = subject ? quoteText(subject) : 'this';
+  // An input error's fragment is the whole call, such as ln(0).
+  const [functionName] = (subject ?? '').split('(');
   switch (error.code) {
     case 'empty':
       return 'Enter a number';
@@ -59,11 +61,11 @@ export function getErrorMessage(error: EngineError | InputError): string {
     case 'unknown_name':
       return `No variable or function named ${quotedSubject}`;
     case 'argument_count':
-      return getArgumentCountMessage(subject);
+      return getArgumentCountMessage(functionName);
     case 'division_by_zero':
       return 'Can’t divide by zero';
     case 'domain':
-      return DOMAIN_MESSAGES[subject ?? ''] ?? 'Undefined for this value';
+      return DOMAIN_MESSAGES[functionName] ?? 'Undefined for this value';
     case 'too_large':
       return 'Too large';
     case 'too_small':

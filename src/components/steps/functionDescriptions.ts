@@ -40,6 +40,7 @@ const FUNCTION_DESCRIPTIONS: Readonly<Record<string, string>> = {
   ceil: 'Round up',
   trunc: 'Drop the decimals',
   sign: 'Sign: −1, 0 or 1',
+  '°': 'Angle in degrees',
 };
 
 export function getFunctionDescription(functionName: string): string {

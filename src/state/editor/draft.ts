@@ -1,4 +1,4 @@
-import { isGroupStart, type EditorToken } from './editorToken';
+import { getSourceFragments, isGroupStart, toSource, type EditorToken } from './editorToken';
 
 /** An expression being edited. */
 export interface Draft {
@@ -19,6 +19,21 @@ export function getPreviousToken(draft: Draft): EditorToken | undefined {
 
 export function getTokensBeforeCaret(draft: Draft): readonly EditorToken[] {
   return draft.tokens.slice(0, draft.caretIndex);
+}
+
+/** Returns the caret's offset in the draft's source text. */
+export function getCaretOffset(draft: Draft): number {
+  return toSource(getTokensBeforeCaret(draft)).length;
+}
+
+/** Returns the index of the last token boundary at or before sourceOffset. */
+export function getCaretIndexAt(tokens: readonly EditorToken[], sourceOffset: number): number {
+  let tokenEnd = 0;
+  for (const [index, fragment] of getSourceFragments(tokens).entries()) {
+    tokenEnd += fragment.length;
+    if (tokenEnd > sourceOffset) return index;
+  }
+  return tokens.length;
 }
 
 export function insertTokens(draft: Draft, insertedTokens: readonly EditorToken[]): Draft {

@@ -1,9 +1,14 @@
 import { z } from 'zod';
 
-import { defineTextField, storedValueSchema, type ToolDefinition } from '../toolDefinition';
+import { storedValueSchema, type ToolDefinition } from '../toolDefinition';
 
 export const memoryVariablesTool = {
   title: 'Memory & Variables',
-  inputSchema: z.object({ text: defineTextField() }),
-  outputSchema: z.object({ result: storedValueSchema }),
+  // The tool has no form: it shows the calculator's own memory and variables.
+  inputSchema: z.object({}),
+  outputSchema: z.object({
+    memory: storedValueSchema,
+    ans: storedValueSchema.nullable(),
+    variables: z.record(z.string(), storedValueSchema),
+  }),
 } satisfies ToolDefinition;

@@ -1,4 +1,4 @@
-import { type DisplayToken, type FormatOptions, getDisplayTokens } from '../../engine';
+import { type DisplayToken, type FormatOptions, getDisplayTokens } from '../../../engine';
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 

@@ -1,0 +1,1 @@
+export { MemoryVariablesScreen as default } from '../../features/tools/memory-variables/MemoryVariablesScreen';

@@ -1,0 +1,48 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { Icon, Text } from '../../../components/controls';
+import { MAX_DISPLAY_SCALE, sizes } from '../../../theme';
+
+const HANDLE_HEIGHT = 32;
+
+interface PanelHandleProps {
+  isOpen: boolean;
+  onPress: () => void;
+}
+
+export function PanelHandle({ isOpen, onPress }: PanelHandleProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label="Scientific"
+      aria-expanded={isOpen}
+      hitSlop={{ bottom: sizes.touchTarget - HANDLE_HEIGHT }}
+      onPress={onPress}
+      style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
+    >
+      <Icon icon={isOpen ? ChevronDown : ChevronUp} size={17} color="textSecondary" />
+      <Text
+        variant="caption"
+        weight={600}
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_DISPLAY_SCALE}
+      >
+        Scientific
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    height: HANDLE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
+  pressed: { opacity: 0.6 },
+});
