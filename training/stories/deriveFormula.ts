@@ -1,4 +1,4 @@
-import { isOperatorNode, isParenthesisNode, parse, type MathNode } from 'mathjs';
+import { evaluate, isOperatorNode, isParenthesisNode, parse, type MathNode } from 'mathjs';
 import type { Story } from './story';
 
 interface Equation {
@@ -30,10 +30,21 @@ export function deriveFormula(
   if (isOverdetermined) return null;
 
   const formula = substituteVariables(target, equations, statedVariables, []);
-  if (formula === null) return null;
+  if (formula === null || hasCancelledVariable(formula)) return null;
   return parse(formula)
     .toString({ parenthesis: 'auto' })
     .replace(/ ([-+*/^]) /g, '$1');
+}
+
+/** Detects a detour such as (a - b) + b, by changing one variable at a time. */
+function hasCancelledVariable(formula: string): boolean {
+  const names = [...new Set(listVariables(formula))];
+  if (names.length === listVariables(formula).length) return false;
+  const values = Object.fromEntries(names.map((name, index) => [name, Math.sqrt(index + 2)]));
+  const result = evaluate(formula, values);
+  return names.some(
+    (name) => Math.abs(evaluate(formula, { ...values, [name]: 100 }) - result) < 1e-9,
+  );
 }
 
 function listEquations(story: Story): Equation[] {

@@ -26,6 +26,7 @@ const FRACTION_WORDS: Record<string, string[]> = {
 const MONEY_FORMATS = ['$#', '$#', '$#', '$#', '$#', '$ #', '# dollars', '# dollars', '#', '#'];
 const RARE_MONEY_FORMATS = ['£#', '€#', '# bucks', '# euros', '#$', '# rupees'];
 const MAX_DENOMINATOR = 24;
+const MAX_YEAR = 2040;
 const LABELLED_ROLES = ['quantity', 'price', 'payment'];
 
 /** Returns null when a stated value has no short exact notation, such as 10/3 as a price. */
@@ -38,7 +39,10 @@ export function formatLiterals(
 ): Map<string, Literal> | null {
   const wordProbability = pickItem([0, 0, 0, 0.2, 0.8], random);
   const hasFractions =
-    style.measureNotation === 'fraction' && Object.values(story.variables).includes('measure');
+    style.measureNotation === 'fraction' &&
+    Object.values(story.variables).some((definition) =>
+      ['measure', 'portion'].includes(definition),
+    );
   const literals = new Map<string, Literal>();
   for (const name of statedVariables) {
     const value = values.get(name) ?? NaN;
@@ -97,7 +101,7 @@ function formatPercent(value: number, random: Random): Literal {
 function formatInteger(value: number, isInWords: boolean, random: Random): Literal {
   const source = value < 0 ? `(${value})` : String(value);
   if (isInWords && value in NUMBER_WORDS) return { text: NUMBER_WORDS[value], source };
-  const isGrouped = value >= 1000 && random() < 0.35;
+  const isGrouped = value > MAX_YEAR && random() < 0.35;
   return { text: isGrouped ? value.toLocaleString('en-US') : String(value), source };
 }
 

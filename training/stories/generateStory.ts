@@ -21,6 +21,9 @@ const MAX_ATTEMPT_COUNT = 2000;
 const MAX_FACT_ATTEMPT_COUNT = 4;
 const VAGUE_PROBABILITY = 0.15;
 const DISTRACTOR_PROBABILITY = 0.3;
+/** For a story with no distractors of its own, whose irrelevant numbers are less instructive. */
+const ASIDE_PROBABILITY = 0.12;
+const OPENING_PROBABILITY = 0.12;
 const PAST_TENSE_PROBABILITY = 0.6;
 
 const WEIGHTED_STORIES = STORIES.flatMap((story) => Array<Story>(story.weight ?? 1).fill(story));
@@ -45,12 +48,17 @@ export function renderStory(story: Story, target: string, random: Random): Train
 function createDraft(story: Story, target: string, random: Random): Draft | null {
   const orderedFacts = story.facts.map((fact) => expandFact(fact, target, random));
   const facts = story.isUnordered ? shuffleItems(orderedFacts, random) : orderedFacts;
-  if (random() < DISTRACTOR_PROBABILITY) {
+  if (random() < (story.distractors ? DISTRACTOR_PROBABILITY : ASIDE_PROBABILITY)) {
     const distractor = expandFact(story.distractors ?? '<aside>', target, random);
     facts.splice(pickInteger(0, facts.length, random), 0, distractor);
   }
-  const question = expandTemplate(story.questions[target], random).trim();
-  const text = joinSentences(facts.filter(Boolean), question, random);
+  if (random() < OPENING_PROBABILITY) facts.unshift(expandTemplate('<opening>', random));
+  // A question template may start with facts of its own.
+  const sentences = [...facts, expandTemplate(story.questions[target], random)]
+    .flatMap((text) => text.split('. '))
+    .map((sentence) => sentence.trim())
+    .filter(Boolean);
+  const text = joinSentences(sentences.slice(0, -1), sentences[sentences.length - 1], random);
 
   const statedVariables = ['x', 'y', ...Object.keys(story.variables)].filter((name) =>
     text.includes(`{${name}}`),

@@ -23,6 +23,8 @@ const DISTRIBUTIONS: Record<string, (style: NumberStyle, random: Random) => numb
   money: (style, random) => sampleMoney(Math.min(style.maxCount * 2, 5000), style, random),
   measure: sampleMeasure,
   fraction: (_, random) => sampleFraction(random),
+  portion: (style, random) =>
+    style.measureNotation === 'fraction' ? sampleFraction(random) : pickInteger(1, 35, random) / 40,
   percent: (_, random) => pickItem(PERCENTS, random) / 100,
 };
 

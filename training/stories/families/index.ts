@@ -2,15 +2,25 @@ import type { Story } from '../story';
 import { CHANGE_STORIES } from './change';
 import { COMBINE_STORIES } from './combine';
 import { COMPARE_STORIES } from './compare';
+import { DIFFERENCE_STORIES } from './differences';
+import { EVERYDAY_STORIES } from './everyday';
+import { GRID_STORIES } from './grids';
 import { GROUP_STORIES } from './groups';
+import { PORTION_STORIES } from './portions';
 import { RATE_STORIES } from './rates';
+import { SCHOOL_STORIES } from './school';
 import { SHOPPING_STORIES } from './shopping';
 
 export const STORIES: Story[] = [
   ...CHANGE_STORIES,
   ...COMBINE_STORIES,
   ...COMPARE_STORIES,
+  ...DIFFERENCE_STORIES,
+  ...EVERYDAY_STORIES,
+  ...GRID_STORIES,
   ...GROUP_STORIES,
+  ...PORTION_STORIES,
   ...RATE_STORIES,
+  ...SCHOOL_STORIES,
   ...SHOPPING_STORIES,
 ];

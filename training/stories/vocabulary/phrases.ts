@@ -43,9 +43,11 @@ export const PHRASES: Record<string, string> = {
   askLost:
     'how many [{#2s}] (did {#1} (lose|give away|use|<lose>)|were (lost|taken|used|given away|sold|eaten)|are gone|has {#1} ^^<lose>)',
 
+  opening:
+    '{A} (loves|likes|enjoys|is into) {hobby}|{A} (is|was) (getting ready for|planning|helping with|organizing|going to) {event}|{A} (went to|visited|works at|is at|stopped by|owns|runs) (a|the) ({business}|{location}) [with {A.his} {relative}|after school|on the weekend]|it (is|was) (a (busy|sunny|rainy|cold|quiet) day|time for {event})|{A} and {A.his} {relative} (are|were) {hobby}|{A} decided to (clean up|count everything|keep track|help out|try something new)|the {business} (is|was) (holding|preparing for|hosting) {event}|there (is|was) {event} (in town|at school|nearby|this week)',
   aside:
-    '{D} (^have|^buy|^find|^sell|^want) {x} {item9s}|{D} is {y} years old|it (is|was) {y} degrees outside|there ^are {x} {item9s} in the {location9}|the {store9} is {y} (miles|blocks|minutes) away|{D} ^spend ${x} on {expense9}|{x} {person9s} ^are (watching|nearby|waiting|absent)|it is day {y} of the (trip|fair|season)|a {product9} ^cost ${y}',
+    '{D} (^have|^buy|^find|^sell|^want) {x} {item9s}|{D} is {y} years old|it (is|was) {y} degrees outside|there ^are {x} {item9s} in the {location9}|the {store9} is {y} (miles|blocks|minutes) away|{D} ^have been (there|at it) for {y} (years|days|weeks)|it is {y} minutes (to|past) noon|{D} ^live (on floor|at number|in room) {y}|it is day {y} of the (trip|fair|season)',
   // person, noun
   otherStock:
-    '{#1} [also] ^(have|buy|find|get|lose|sell|see) {x} {item9s} [at the {store}]|{D} ^(have|have|buy|find|lose|own) {x} {#2s}|{D} ^have {x} {#2s} and {y} {item9s}|{#1} ^give {x} {item9s} to {D.him}|each {#2} ^cost ${y}|the {#2s} ^are (kept|stored) in {y} {container9s}|{#1} ^have {y} friends|<aside>',
+    '{#1} [also] ^(have|buy|find|get|lose|sell|see) {x} {item9s} [at the {store}]|{D} ^(have|have|buy|find|lose|own) {x} {#2s}|{D} ^have {x} {#2s} and {y} {item9s}|{#1} ^give {x} {item9s} to {D.him}|each {#2} ^cost ${y}|the {#2s} ^are (kept|stored) in {y} {container9s}|{#1} ^have {y} friends|{D} ^spend ${x} on {expense9}|<aside>',
 };
