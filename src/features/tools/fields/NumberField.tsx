@@ -9,6 +9,7 @@ interface NumberFieldProps extends FieldBinding {
   suffix?: string;
   placeholder?: string;
   autoFocus?: boolean;
+  onBlur?: () => void;
 }
 
 /** A row of a ListGroup that accepts a number, pasted text or an expression. */
@@ -17,6 +18,7 @@ export function NumberField({
   suffix,
   placeholder,
   autoFocus,
+  onBlur,
   ...binding
 }: NumberFieldProps): ReactNode {
   const { inputProps, visibleError } = useNumberField(binding);
@@ -27,6 +29,10 @@ export function NumberField({
       suffix={suffix}
       placeholder={placeholder}
       autoFocus={autoFocus}
+      onBlur={(event) => {
+        inputProps.onBlur?.(event);
+        onBlur?.();
+      }}
       errorMessage={visibleError}
     />
   );

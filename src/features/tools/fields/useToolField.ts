@@ -6,6 +6,9 @@ import { type FieldController, useActiveFieldActions } from './activeField';
 import { toDisplayText, toggleSign, toStoredText } from './numberText';
 import { useVisibleError } from './useVisibleError';
 
+/** The symbols of a field that needs neither operators nor other keys. */
+export const NO_SYMBOLS: readonly string[] = [];
+
 export interface FieldBinding {
   value: string;
   onChangeText: (text: string) => void;

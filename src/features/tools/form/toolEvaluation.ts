@@ -13,6 +13,7 @@ export interface ToolContext {
 export interface DetailRow {
   label: string;
   value: string;
+  unit?: string;
 }
 
 /** What "Save to history" stores. */
@@ -37,6 +38,12 @@ export interface ToolResult<Id extends ToolId> {
   statistics?: Statistic[];
   /** null when there is nothing to save, as for "No unique solution". */
   record: ToolRecord<Id> | null;
+}
+
+/** Two parts of a whole. The first two statistics are their legend. */
+export interface SplitResult {
+  split: [primaryValue: number, secondaryValue: number];
+  statistics: Statistic[];
 }
 
 /** Messages by field name. */

@@ -1,4 +1,12 @@
-import { formatInteger, formatValue, type FormatOptions, type Numeric } from '../../../engine';
+import {
+  formatInteger,
+  formatPercent,
+  formatSignificant,
+  formatValue,
+  toRational,
+  type FormatOptions,
+  type Numeric,
+} from '../../../engine';
 
 /** Inputs are echoed with these digits whatever the precision setting is. */
 const INPUT_PRECISION = 10;
@@ -22,4 +30,32 @@ export function formatInput(value: Numeric, options: FormatOptions): string {
 export function formatEquality(value: Numeric, options: FormatOptions): string {
   const { text, isRounded } = formatValue(value, options);
   return `${isRounded ? '≈' : '='} ${text}`;
+}
+
+/** Two decimals at most, except for a nonzero percentage that would then read as 0%. */
+export function formatPercentResult(
+  percent: Numeric,
+  options: FormatOptions,
+): { text: string; isRounded: boolean } {
+  const exactPercent = toRational(percent);
+  const roundedPercent = exactPercent.roundToDecimalPlaces(2);
+  const isNegligible = roundedPercent.isZero() && !exactPercent.isZero();
+  return {
+    text: isNegligible
+      ? `${formatSignificant(percent, 2, options)}%`
+      : formatPercent(percent, options),
+    isRounded: !roundedPercent.equals(exactPercent),
+  };
+}
+
+/** Returns "= 40%", or "≈ 66.67%" when percent is rounded. */
+export function formatPercentEquality(percent: Numeric, options: FormatOptions): string {
+  const { text, isRounded } = formatPercentResult(percent, options);
+  return `${isRounded ? '≈' : '='} ${text}`;
+}
+
+/** Returns "0.15", or "≈ 0.3333" when value is rounded. */
+export function formatApproximation(value: Numeric, options: FormatOptions): string {
+  const { text, isRounded } = formatValue(value, options);
+  return isRounded ? `≈ ${text}` : text;
 }

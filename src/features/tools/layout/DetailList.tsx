@@ -19,13 +19,14 @@ export function DetailList({ title, rows }: DetailListProps): ReactNode {
     <View>
       <SectionHeader title={title} />
       <ListGroup>
-        {rows.map(({ label, value }, index) => (
+        {rows.map(({ label, value, unit }, index) => (
           <View key={index} accessible style={styles.row}>
             <Text size={15} color="textSecondary">
               {label}
             </Text>
             <Text weight={500} style={styles.value}>
               {value}
+              {unit ? <Text variant="caption" color="textSecondary">{`  ${unit}`}</Text> : null}
             </Text>
           </View>
         ))}

@@ -1,0 +1,1 @@
+export { BestBuyScreen as default } from '../../features/tools/best-buy/BestBuyScreen';

@@ -1,0 +1,1 @@
+export { DiscountTaxMarginScreen as default } from '../../features/tools/discount-tax-margin/DiscountTaxMarginScreen';

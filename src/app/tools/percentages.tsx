@@ -1,0 +1,1 @@
+export { PercentagesScreen as default } from '../../features/tools/percentages/PercentagesScreen';

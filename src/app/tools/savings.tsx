@@ -1,0 +1,1 @@
+export { SavingsScreen as default } from '../../features/tools/savings/SavingsScreen';

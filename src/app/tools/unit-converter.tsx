@@ -1,0 +1,1 @@
+export { UnitConverterScreen as default } from '../../features/tools/unit-converter/UnitConverterScreen';
