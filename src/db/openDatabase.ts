@@ -53,3 +53,8 @@ export async function openDatabase(
     return { status: CORRUPTION_MESSAGE_PATTERN.test(String(error)) ? 'corrupt' : 'open_failed' };
   }
 }
+
+export function requireDatabase(connection: DatabaseConnection): Database {
+  if (connection.status === 'ready') return connection.db;
+  throw new Error(`connection.status must be ready, got ${connection.status}`);
+}

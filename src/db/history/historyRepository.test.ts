@@ -101,7 +101,7 @@ describe('search', () => {
     [{ resultText: '1199.10' }, '1 199.10'],
     [{ resultText: '1199.10' }, '1,19'],
     [{ resultText: '-5' }, '−5'],
-    [{ resultText: '0.5', resultExact: '1/2' }, '1/2'],
+    [{ resultText: '0.5', resultExact: '0.5' }, '1/2'],
     [{ input: '1450*12' }, '1,450 × 12'],
     [{ input: '1,450 × 12' }, '1450*12'],
     [{ input: '200,000 at 6%, 30 yr' }, '200000'],

@@ -1,3 +1,4 @@
+import { DEFAULT_FORMAT_OPTIONS, deserializeValue, formatValue, isStoredValue } from '../../engine';
 import type { HistoryEntry } from './historyEntry';
 
 const TYPED_FORM_BY_SYMBOL: Record<string, string> = {
@@ -52,10 +53,17 @@ export function createSearchText(text: string | null): string {
   return [...forms].join('\n');
 }
 
+/** Returns the fraction that the list shows beside the decimal, or ''. */
+function getFractionText(storedText: string | null): string {
+  if (storedText === null || !isStoredValue(storedText)) return '';
+  const { fraction } = formatValue(deserializeValue(storedText), DEFAULT_FORMAT_OPTIONS);
+  if (!fraction) return '';
+  return `${fraction.isNegative ? '-' : ''}${fraction.numerator}/${fraction.denominator}`;
+}
+
 export function createEntrySearchText(entry: HistoryEntry): string {
-  const fraction = entry.resultExact?.match(/^-?\d{1,15}\/\d{1,7}$/)?.[0] ?? '';
   const result = `${entry.resultText} ${entry.resultUnit ?? ''}`;
-  return [entry.input, result, fraction].map(createSearchText).join('\n');
+  return [entry.input, result, getFractionText(entry.resultExact)].map(createSearchText).join('\n');
 }
 
 /**

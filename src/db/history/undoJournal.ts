@@ -72,12 +72,12 @@ async function copyAffectedRows(
     affectedRows = affectedRows.where(sql<boolean>`label is not ${change.label}`);
   }
 
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto(getUndoTable(change))
-    .columns(['action_id', ...columns])
-    .expression(affectedRows)
-    .executeTakeFirstOrThrow();
-  return Number(numInsertedOrUpdatedRows);
+  const insertion =
+    change.type === 'delete'
+      ? db.insertInto('undo_deleted_entries').columns(['action_id', ...ALL_COLUMNS])
+      : db.insertInto('undo_updated_entries').columns(['action_id', ...UPDATED_COLUMNS]);
+  const result = await insertion.expression(affectedRows).executeTakeFirstOrThrow();
+  return Number(result.numInsertedOrUpdatedRows);
 }
 
 async function applyChange(db: Database, actionId: number, change: EntryChange): Promise<void> {

@@ -24,9 +24,11 @@ export async function createInitialSchema(db: Database): Promise<void> {
       result_unit text,
       payload_json text
     ) strict`.execute(db);
-  await sql`create index history_entries_order on history_entries (day_key, created_at)`.execute(
-    db,
-  );
+  // The columns after the sort key let a search scan the index alone, without reading the table.
+  await sql`
+    create index history_entries_order on history_entries (
+      day_key, created_at, sequence, kind, pinned, search_text, label_search_text
+    )`.execute(db);
   await sql`
     create table variables (
       name text primary key,

@@ -14,8 +14,9 @@ import type { Persist } from '../persist';
 
 export const MAX_UNDO_COUNT = 50;
 
-/** Each resolves to the action, or to null when nothing changed or the write failed. */
+/** Each resolves to the action, or to null when the write failed or the stack was empty. */
 export interface HistoryActions {
+  /** An action that alters no entry has an `entryCount` of 0 and is not recorded. */
   perform: (change: EntryChange, filter: EntryFilter) => Promise<HistoryAction | null>;
   /** With `actionId`, undoes only if that action is still the latest. */
   undo: (actionId?: number) => Promise<HistoryAction | null>;
@@ -62,11 +63,12 @@ export function createHistoryActionStore(
           const retainedActions = get().undoStack.slice(1 - MAX_UNDO_COUNT);
           const action = await db.transaction().execute(async (transaction) => {
             const performed = await performAction(transaction, nextActionId++, change, filter);
-            if (performed.entryCount === 0) return null;
-            await pruneUndoTables(transaction, [...retainedActions, performed]);
+            if (performed.entryCount > 0)
+              await pruneUndoTables(transaction, [...retainedActions, performed]);
             return performed;
           });
-          if (action) set({ undoStack: [...retainedActions, action], redoStack: [] });
+          if (action.entryCount > 0)
+            set({ undoStack: [...retainedActions, action], redoStack: [] });
           return action;
         }),
       undo: (actionId) =>
