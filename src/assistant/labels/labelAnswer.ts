@@ -1,0 +1,99 @@
+import { truncateLabel } from './labelLength';
+import { findParticiple } from './verbs';
+import { capitalize, joinWords, readNounPhrase, splitWords } from './words';
+
+export const DEFAULT_ANSWER_LABEL = 'Answer';
+
+const REQUEST_PATTERN =
+  /\b(how (many|much|far|long|fast|old|tall|heavy)|what|whats|find|calculate)\b/g;
+
+/** A pattern matches the request, and $1 is its first group. */
+const AMOUNT_LABELS: [RegExp, string][] = [
+  [/\bchange\b(?! in)|\bget back\b/, 'Change'],
+  [/^how far/, 'Distance'],
+  [/^how fast/, 'Speed'],
+  [/^how old/, 'Age'],
+  [/^how tall/, 'Height'],
+  [/^how heavy/, 'Weight'],
+  [/^how long (is|was|are|were) (each|the|a) (?!trip|drive|flight)/, 'Length'],
+  [/^how long/, 'Time'],
+  [/^how much more\b.*\bneed/, 'Still needed'],
+  [/^how much (more|less|\w+er)\b|\bdifference\b/, 'Difference'],
+  [/\b(left|remains?|remaining)\b/, 'Left over'],
+  [/\b(price|cost) per (\w+)/, '$1 per $2'],
+  [/\b(?:per|a|an|each) (hour|day|week|month|year|person)\b/, 'Per $1'],
+  [/\bper (\w+)/, 'Per $1'],
+  [/\b(each|apiece)\b/, 'Each'],
+  [/\b(profit|balance|remainder|percentage|percent|fraction|speed|distance|sum|product)\b/, '$1'],
+  [/\b(earn|earned|make|paycheck)\b.*(?<!\d)$/, 'Earnings'],
+  [/\b(cost|spend|spent|pay|owe|bill)\b/, 'Cost'],
+  [/\b(total|in all|altogether|together|combined)\b/, 'Total'],
+];
+
+/** A pattern matches what follows "how many", and # is the counted noun. */
+const COUNT_LABELS: [RegExp, string][] = [
+  [/\bthan\b/, 'Difference in #'],
+  [/^more\b/, 'More # needed'],
+  [/\b(at first|to (begin|start) with|start with|originally|initially)\b/, '# at first'],
+  [/\b(left|remain|remaining|still)\b/, '# left'],
+  [
+    /\b(?:per|in each|on each|for each|does each|did each|will each) (?!one|get|have)(\w+)/,
+    '# per $1',
+  ],
+  [/\beach\b/, '# each'],
+  [/\b(need|needed)\b/, '# needed'],
+  [/\b(total|in all|altogether|together|combined)\b/, 'Total #'],
+  [/\bnow\b/, '# now'],
+];
+
+/** Names what a word problem asks for: "Change", "Apples left". */
+export function labelAnswer(question: string): string {
+  const request = findRequest(question.toLowerCase());
+  const label = request.startsWith('how many ')
+    ? labelCount(request.slice('how many '.length))
+    : (applyFirstRule(AMOUNT_LABELS, request) ?? labelSubstance(request));
+  return truncateLabel(capitalize(label ?? DEFAULT_ANSWER_LABEL));
+}
+
+/** Returns the last clause that asks something, or else the last clause. */
+function findRequest(question: string): string {
+  const start = [...question.matchAll(REQUEST_PATTERN)].pop()?.index;
+  if (start !== undefined) return question.slice(start).split(/[?!]|\. | if /)[0];
+  return (
+    question
+      .replace(/[?.!\s]+$/, '')
+      .split(/[.,] /)
+      .pop() ?? ''
+  );
+}
+
+function applyFirstRule(rules: [RegExp, string][], text: string): string | null {
+  for (const [pattern, label] of rules) {
+    const match = pattern.exec(text);
+    if (match) return label.replace(/\$(\d)/g, (_, groupNumber) => match[Number(groupNumber)]);
+  }
+  return null;
+}
+
+function labelCount(text: string): string | null {
+  const words = splitWords(text.replace(/^(more|fewer|less) /, ''));
+  const phrase = readNounPhrase(words, 0);
+  const noun = joinWords(phrase);
+  const label = applyFirstRule(COUNT_LABELS, text);
+  if (noun === '') return label?.replace(/ in #| #|# /, '') ?? null;
+  if (label) return label.replace('#', noun);
+
+  const verb = words
+    .slice(phrase.length)
+    .filter(({ wordClass }) => wordClass === 'verb')
+    .pop();
+  const isPastAction =
+    verb && /\b(did|were)\b/.test(text) && !['have', 'take', 'get'].includes(verb.text);
+  return isPastAction ? `${noun} ${findParticiple(verb.text)}` : noun;
+}
+
+/** Reads "flour" from "how much flour". */
+function labelSubstance(request: string): string | null {
+  if (!request.startsWith('how much ')) return null;
+  return joinWords(readNounPhrase(splitWords(request), 2)) || null;
+}

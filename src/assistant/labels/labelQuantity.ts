@@ -1,0 +1,69 @@
+import type { Span } from '../interpretation';
+import { truncateLabel } from './labelLength';
+import type { MentionContext } from './mentionContext';
+import { findMentions, type Mention } from './mentions';
+import { capitalize } from './words';
+
+/** In order of preference, among those that tell a number apart from the most others. */
+const CONTEXT_KEYS: (keyof MentionContext)[] = ['state', 'action', 'owner', 'circumstance'];
+
+/** For bare arithmetic. A pattern matches the nearby words, with # for the number. */
+const OPERAND_LABELS: [RegExp, string][] = [
+  [/(power( of)?|\^|raised to|to the) #/, 'Exponent'],
+  [/base #/, 'Base'],
+  [/# (root)/, 'Root'],
+  [/# (decimal|decimals|places|dp)/, 'Decimal places'],
+  [/(sin|sine|cos|cosine|tan|tangent)( of)? #/, 'Angle'],
+  [/(root|sqrt|√)( of)? #/, 'Number under the root'],
+  [/# (squared|cubed|to the|raised|\^)|(square|cube)( of)? #/, 'Base'],
+  [/choose #/, 'Number chosen'],
+  [/# choose/, 'Number to choose from'],
+  [/(divided?( \S+)? by|over|[/÷]|mod|modulo|between) #|# (into|go into|goes into)/, 'Divisor'],
+  [/(times|multipl\w+( \S+)? (by|with)|[x×*]) #/, 'Multiplier'],
+  [/(minus|subtract|take away|less|deduct|[-−]) #|# less than/, 'Number subtracted'],
+  [/(plus|add|\+) #|# more than/, 'Number added'],
+  [/(equals|gives|get|makes|=|number is) #/, 'Result'],
+  [/# of/, 'Share'],
+  [/(sum|total) of \S+ and #/, 'Number added'],
+  [/product of \S+ and #/, 'Multiplier'],
+  [/(and|,) #/, 'Other number'],
+];
+const DEFAULT_LABEL = 'Starting number';
+
+/** Names the number at span in the question's own words: "Red apples", "Cookies eaten", "Rent". */
+export function labelQuantity(question: string, span: Span): string {
+  const mentions = findMentions(question);
+  const mention = findMentionAt(mentions, span);
+  if (!mention) return 'Amount';
+  return truncateLabel(capitalize(nameMention(mention, mentions) ?? labelOperand(mention)));
+}
+
+export function findMentionAt(mentions: Mention[], span: Span): Mention | undefined {
+  return mentions.find(({ start, end }) => start < span.end && span.start < end);
+}
+
+/** Returns a noun phrase that tells mention apart from the others, or null when it has no noun. */
+export function nameMention(mention: Mention, mentions: Mention[]): string | null {
+  const { noun, context, nextWords } = mention;
+  if (nextWords[0] === 'times' && ['as', 'more'].includes(nextWords[1])) return 'times as many';
+  if (nextWords[0] === 'as' && ['many', 'much'].includes(nextWords[1])) return 'times as many';
+  if (noun === null) return null;
+  if (nextWords.includes('than')) return noun === 'amount' ? 'difference' : `difference in ${noun}`;
+
+  const rivals = mentions.filter((other) => other !== mention && other.noun === noun);
+  const countDistinctions = (key: keyof MentionContext): number => {
+    if (context[key] === null) return 0;
+    if (rivals.length === 0) return noun === 'amount' ? 1 : 0;
+    return rivals.filter((other) => other.context[key] !== context[key]).length;
+  };
+  const bestKey = CONTEXT_KEYS.reduce((best, key) =>
+    countDistinctions(key) > countDistinctions(best) ? key : best,
+  );
+  if (countDistinctions(bestKey) === 0) return noun;
+  return bestKey === 'owner' ? `${context.owner} ${noun}` : `${noun} ${context[bestKey]}`;
+}
+
+function labelOperand({ previousWords, nextWords }: Mention): string {
+  const nearbyText = [...[...previousWords].reverse(), '#', ...nextWords].join(' ').toLowerCase();
+  return OPERAND_LABELS.find(([pattern]) => pattern.test(nearbyText))?.[1] ?? DEFAULT_LABEL;
+}
