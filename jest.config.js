@@ -1,11 +1,59 @@
+// These packages ship ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify',
+  'd3-',
+  'internmap',
+  'kysely',
+  'lucide-react-native',
+  'sonner-native',
+  'standard-navigation',
+];
+const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`];
+const roots = ['src', 'training', 'scripts', 'plugins', 'test'].map((name) => `<rootDir>/${name}`);
+
+const nodeProject = {
+  roots,
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+  transformIgnorePatterns,
+};
+
+function createScreenProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots,
+    testMatch: ['**/*.test.tsx'],
+    testEnvironment: '<rootDir>/test/jest/screenEnvironment.js',
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns,
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/react-native-skia/jestSetup.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/setUpScreenTests.js'],
+  };
+}
+
 module.exports = {
+  // The first render of a screen test transforms the whole app when the cache is empty.
+  testTimeout: 180_000,
   projects: [
     {
+      ...nodeProject,
       displayName: 'unit',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src,training,scripts,plugins,test}/**/*.test.ts'],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
-      transformIgnorePatterns: ['node_modules/(?!(kysely|d3-|internmap))'],
+      testMatch: ['**/*.test.ts', '!**/*.model.test.ts'],
     },
+    {
+      ...nodeProject,
+      displayName: 'model',
+      testMatch: ['**/*.model.test.ts'],
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
   ],
 };

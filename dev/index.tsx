@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+
+import { Root } from '../src/Root';
+import { installFocusNavigation } from './focusNavigation';
+import { createPreviewServices } from './services/createPreviewServices';
+
+function App(): ReactNode {
+  return <Root createServices={createPreviewServices} />;
+}
+
+installFocusNavigation();
+registerRootComponent(App);
