@@ -1,0 +1,46 @@
+import {
+  deserializeValue,
+  formatInteger,
+  formatMoney,
+  formatPercent,
+  formatValue,
+  type FormatOptions,
+} from '../../engine';
+import type { Answer, AnswerValue, NumericAnswerValue } from './answer';
+
+const UNSPACED_UNIT_PATTERN = /^[%°¢]$/;
+/** The precision of formatPercent. */
+const PERCENT_DECIMAL_PLACES = 2;
+
+export function appendUnit(text: string, unit: string | null | undefined): string {
+  if (!unit) return text;
+  return UNSPACED_UNIT_PATTERN.test(unit) ? text + unit : `${text} ${unit}`;
+}
+
+function formatNumeric({ kind, value }: NumericAnswerValue, options: FormatOptions): string {
+  if (kind === 'integer') return formatInteger(BigInt(value), options);
+  const number = deserializeValue(value);
+  if (kind === 'money') return formatMoney(number, options);
+  if (kind === 'percent') return formatPercent(number, options);
+  const { text, fraction } = formatValue(number, options);
+  if (kind !== 'fraction' || !fraction) return text;
+  return `${fraction.isNegative ? '−' : ''}${fraction.numerator}/${fraction.denominator}`;
+}
+
+export function formatAnswerValue(value: AnswerValue, options: FormatOptions): string {
+  if (value.kind === 'text') return value.text;
+  return (value.prefix ?? '') + appendUnit(formatNumeric(value, options), value.unit);
+}
+
+export function formatAnswerResult({ results, separator }: Answer, options: FormatOptions): string {
+  return results.map((value) => formatAnswerValue(value, options)).join(separator);
+}
+
+/** True when the text of the primary result drops digits. Money is rounded to cents as a rule. */
+export function isAnswerRounded({ results }: Answer, options: FormatOptions): boolean {
+  return results.some((result) => {
+    if (result.kind !== 'number' && result.kind !== 'percent') return false;
+    const precision = result.kind === 'percent' ? PERCENT_DECIMAL_PLACES : options.precision;
+    return formatValue(deserializeValue(result.value), { ...options, precision }).isRounded;
+  });
+}

@@ -1,0 +1,150 @@
+import {
+  collectVariableNames,
+  evaluateNode,
+  formatNumber,
+  DEFAULT_FORMAT_OPTIONS,
+  getSign,
+  serializeValue,
+  toRational,
+} from '../../../engine';
+import { runInTimeSlices } from '../../../math/computation';
+import type { EquationRoot } from '../../../math/equations/equationSolution';
+import { parseFormula, type FormulaError } from '../../../math/equations/formula';
+import { solveLinearEquations } from '../../../math/equations/linearSystem';
+import { solveEquation } from '../../../math/equations/solveEquation';
+import { MAX_EQUATION_COUNT } from '../../../tool-catalog/tools/equationSolver';
+import type { AnswerValue } from '../../answer/answer';
+import { AnswerError } from '../answerError';
+import { createNumber, createText } from '../answerValues';
+import type { Calculation, Intent } from '../intent';
+import type { IntentInput } from '../intentInput';
+import { defineRole, makeOptional } from '../role';
+
+const EQUATIONS = defineRole('equation', 'Equation', 'equation', { isRepeatable: true });
+/** The left side of a function definition: `y=` or `f(x)=`. */
+const DEFINITION_PATTERN = /^\s*(?:y|[fgh]\*?\([a-z]\))\s*=/i;
+/** A value for an unknown: `x=-3`. */
+const ASSIGNMENT_PATTERN = /^\s*([a-z])\s*=([^a-z]+)$/i;
+
+function listEquations(input: IntentInput): string[] {
+  return input.list('equation').map(({ value }) => String(value));
+}
+
+function createFormulaError(error: FormulaError): AnswerError {
+  switch (error.code) {
+    case 'engine':
+      return new AnswerError('This equation can’t be read', error.error);
+    case 'too_many_unknowns':
+      return new AnswerError('Each unknown needs an equation of its own');
+    case 'not_linear':
+      return new AnswerError('Simultaneous equations must be linear');
+    case 'no_unknown':
+      return new AnswerError('This equation has no unknown');
+    default:
+      return new AnswerError('This equation can’t be read');
+  }
+}
+
+function createRoot(variableName: string, { real, imaginary }: EquationRoot): AnswerValue {
+  if (imaginary === null) return { ...createNumber(real), prefix: `${variableName} = ` };
+  const operator = getSign(imaginary) < 0 ? '−' : '+';
+  const magnitude = formatNumber(toRational(imaginary).abs(), DEFAULT_FORMAT_OPTIONS);
+  return { ...createNumber(real, `${operator} ${magnitude}i`), prefix: `${variableName} = ` };
+}
+
+async function solveSingleEquation(input: IntentInput, source: string): Promise<Calculation> {
+  const equation = source.includes('=') ? source : `${source}=0`;
+  const solution = await runInTimeSlices(solveEquation(equation, input.context));
+  if (solution.status === 'invalid') throw createFormulaError(solution.error);
+  if (solution.status === 'too_many_roots') {
+    throw new AnswerError('This equation has too many solutions to list');
+  }
+  const { variableName, method } = solution;
+  const calculation: Omit<Calculation, 'results'> = {
+    caption: 'Solution',
+    details:
+      method.kind === 'numeric'
+        ? [
+            {
+              label: 'Searched',
+              value: createText(`−${method.searchLimit} to ${method.searchLimit}`),
+            },
+          ]
+        : [],
+    tool: { toolId: 'equation-solver', inputs: { mode: 'single', equation } },
+  };
+  if (solution.status !== 'solved') {
+    const text =
+      solution.status === 'all_values' ? `True for every ${variableName}` : 'No solution';
+    return { ...calculation, results: [createText(text)] };
+  }
+  const intervals = solution.intervals.map(({ start, end }) =>
+    createText(`${start} ≤ ${variableName} ≤ ${end}`),
+  );
+  const roots = solution.roots.map((root) => createRoot(variableName, root));
+  const isComplex = solution.roots.some(({ imaginary }) => imaginary !== null);
+  const values = isComplex ? ['no real solution'] : undefined;
+  return { ...calculation, results: [...roots, ...intervals], values };
+}
+
+function solveSystem(input: IntentInput, equations: string[]): Calculation {
+  if (equations.length > MAX_EQUATION_COUNT) {
+    throw new AnswerError(`Up to ${MAX_EQUATION_COUNT} equations can be solved together`);
+  }
+  const solution = solveLinearEquations(equations, input.context);
+  if (solution.status === 'invalid') throw createFormulaError(solution.error);
+  const results =
+    solution.status === 'solved'
+      ? solution.values.map((value, index) => ({
+          ...createNumber(value),
+          prefix: `${solution.variableNames[index]} = `,
+        }))
+      : [createText('No unique solution')];
+  const inputs = { mode: 'simultaneous', systemEntry: 'equations', equations } as const;
+  return { caption: 'Solution', results, tool: { toolId: 'equation-solver', inputs } };
+}
+
+function evaluateFunction(input: IntentInput): Calculation {
+  const equations = listEquations(input);
+  const definition = equations.find((equation) => !ASSIGNMENT_PATTERN.test(equation)) ?? '';
+  const parsed = parseFormula(definition.replace(DEFINITION_PATTERN, ''), input.context);
+  if (!parsed.ok) throw createFormulaError(parsed.error);
+
+  const variables = { ...input.context.variables };
+  if (input.has('input')) {
+    variables[collectVariableNames(parsed.node)[0]] = serializeValue(input.getNumber('input'));
+  }
+  for (const equation of equations) {
+    const [, name, source] = ASSIGNMENT_PATTERN.exec(equation) ?? [];
+    if (name) variables[name] = serializeValue(input.evaluate(source));
+  }
+  const result = evaluateNode(parsed.node, { ...input.context, variables });
+  if (!result.ok) throw new AnswerError('This can’t be calculated', result.error);
+  return { caption: 'Value', results: [createNumber(result.value)] };
+}
+
+export const EQUATION_INTENTS: Intent[] = [
+  {
+    id: 'solve_equation',
+    title: 'Solve an equation',
+    roles: [EQUATIONS],
+    calculate: (input) => {
+      const equations = listEquations(input);
+      if (equations.length > 1) return solveSystem(input, equations);
+      return solveSingleEquation(input, equations[0]);
+    },
+  },
+  {
+    id: 'equation_roots',
+    title: 'Roots of a function',
+    roles: [defineRole('equation', 'Function', 'equation')],
+    calculate: (input) =>
+      solveSingleEquation(input, listEquations(input)[0].replace(DEFINITION_PATTERN, '')),
+  },
+  {
+    id: 'evaluate_function',
+    title: 'Value of an expression',
+    roles: [{ ...EQUATIONS, label: 'Given' }, makeOptional(defineRole('input', 'Input', 'number'))],
+    calculate: evaluateFunction,
+  },
+];
