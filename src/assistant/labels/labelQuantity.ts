@@ -1,7 +1,7 @@
 import type { Span } from '../interpretation';
 import { truncateLabel } from './labelLength';
 import type { MentionContext } from './mentionContext';
-import { findMentions, type Mention } from './mentions';
+import { findMentions, GENERIC_NOUN, type Mention } from './mentions';
 import { capitalize } from './words';
 
 /** In order of preference, among those that tell a number apart from the most others. */

@@ -1,0 +1,42 @@
+const FUNCTION_NAMES: Record<string, string | undefined> = {
+  sin: 'sine',
+  cos: 'cosine',
+  tan: 'tangent',
+  sec: 'secant',
+  csc: 'cosecant',
+  cot: 'cotangent',
+  asin: 'inverse sine',
+  acos: 'inverse cosine',
+  atan: 'inverse tangent',
+  sinh: 'hyperbolic sine',
+  cosh: 'hyperbolic cosine',
+  tanh: 'hyperbolic tangent',
+  asinh: 'inverse hyperbolic sine',
+  acosh: 'inverse hyperbolic cosine',
+  atanh: 'inverse hyperbolic tangent',
+  ln: 'natural logarithm',
+  log: 'logarithm',
+  log2: 'base-2 logarithm',
+  exp: 'exponential',
+  sqrt: 'square root',
+  cbrt: 'cube root',
+  abs: 'absolute value',
+  ceil: 'ceiling',
+  round: 'rounded value',
+  gcd: 'greatest common divisor',
+  lcm: 'least common multiple',
+  mod: 'remainder',
+  nCr: 'combinations',
+  nPr: 'permutations',
+  mean: 'average',
+  min: 'smallest',
+  max: 'largest',
+  stdev: 'standard deviation',
+  stdevp: 'population standard deviation',
+  '°': 'angle',
+};
+
+/** Returns the words for an engine function. Names such as `median` are words already. */
+export function getFunctionWords(functionName: string): string {
+  return FUNCTION_NAMES[functionName] ?? functionName;
+}
