@@ -12,9 +12,14 @@ const MINOR_UNIT_IDS = new Map([
   ['minute', 'second'],
 ]);
 
-/** A number, possibly mixed ("11 1/2"), and the unit text that follows it, possibly none. */
-const MEASUREMENT_PATTERN =
-  /([-−]?[\d.,]*\d(?: \d+\/\d+|\/\d+)?)\s*([^\d+]*(?:[23]$|100 ?km$)?)\+?\s*/gy;
+/** Digits with their separators, an exponent or a fraction: "1,250.5", "1 250", "11 1/2", "½". */
+const NUMBER_SOURCE = String.raw`[-−]?(?:[.,]?\d(?:[\d.,/\s]*\d)?(?:[eE][-+]?\d+)?(?:\s?[¼-¾⅓-⅞])?|[¼-¾⅓-⅞])`;
+/** Digits belong to a unit only in "m2" and in "L/100 km". */
+const UNIT_SOURCE = String.raw`[a-z]+\^?[23]$|[^\d+]*(?:100\s?km$)?`;
+const MEASUREMENT_PATTERN = new RegExp(
+  String.raw`(${NUMBER_SOURCE})\s*(${UNIT_SOURCE})\+?\s*`,
+  'g',
+);
 
 /** Returns the unit that customarily follows unit, as inches follow feet, or null. */
 export function getMinorUnit(unit: Unit): Unit | null {
@@ -59,8 +64,8 @@ export function splitMeasurementText(text: string, contextUnit: Unit): Measureme
   for (const [matchedText, numberText, unitText] of source.matchAll(MEASUREMENT_PATTERN)) {
     const candidates = findUnits(unitText.replace(/(,| and)\s*$/, ''));
     const namedUnit =
-      candidates.find((unit) => unit.category === contextUnit.category) ?? candidates.at(0);
-    const previousPart = parts.at(-1);
+      candidates.find((unit) => unit.category === contextUnit.category) ?? candidates[0];
+    const previousPart = parts[parts.length - 1];
     const impliedUnit = previousPart && unitText === '' ? getMinorUnit(previousPart.unit) : null;
     const unit = namedUnit ?? impliedUnit;
     if (!unit) return null;
