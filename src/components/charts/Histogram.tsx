@@ -8,14 +8,13 @@ import { useFormatOptions } from '../../state/settings/useSettings';
 import { useTheme } from '../../theme';
 import { Bars } from './Bars';
 import { ChartFrame, type ChartSize } from './ChartFrame';
-import { ChartLabel } from './ChartLabel';
+import { ChartLabel, estimateLabelWidth } from './ChartLabel';
 import { useInterpolatedValues } from './useInterpolatedValues';
 
 const LABEL_HEIGHT = 20;
+const LABEL_GAP = 6;
 const CORNER_RADIUS = 6;
 const MIN_BAR_HEIGHT = 3;
-/** An upper estimate of a label's width for each character. */
-const CHARACTER_WIDTH = 7.5;
 
 interface HistogramProps {
   counts: number[];
@@ -37,7 +36,7 @@ export function Histogram({ style, ...props }: HistogramProps): ReactNode {
 function Plot({ counts, edgeLabels, size }: HistogramProps & { size: ChartSize }): ReactNode {
   const { colors } = useTheme();
   const formatOptions = useFormatOptions();
-  const edgeLabelWidth = Math.max(...edgeLabels.map((label) => label.length)) * CHARACTER_WIDTH;
+  const edgeLabelWidth = estimateLabelWidth(edgeLabels);
   const left = Math.min(edgeLabelWidth / 2, size.width / 4);
   const width = size.width - 2 * left;
   const baseline = size.height - LABEL_HEIGHT;
@@ -50,12 +49,12 @@ function Plot({ counts, edgeLabels, size }: HistogramProps & { size: ChartSize }
   const shownTops = useInterpolatedValues(tops);
 
   const binWidth = width / counts.length;
-  const edgeLabelStride = Math.ceil((edgeLabelWidth + CHARACTER_WIDTH) / binWidth);
+  const edgeLabelStride = Math.ceil((edgeLabelWidth + LABEL_GAP) / binWidth);
   const countLabels = counts.map((count) => formatInteger(count, formatOptions));
   const tallestIndexes = counts.flatMap((count, index) => (count === maxCount ? [index] : []));
   const hasCountLabel = (index: number): boolean =>
     counts[index] > 0 &&
-    (countLabels[index].length * CHARACTER_WIDTH < binWidth || index === tallestIndexes[0]);
+    (estimateLabelWidth([countLabels[index]]) < binWidth || index === tallestIndexes[0]);
 
   const bars = { tops: shownTops, baseline, left, width, cornerRadius: CORNER_RADIUS };
   return (

@@ -1,0 +1,1 @@
+export { EquationSolverScreen as default } from '../../features/tools/equation-solver/EquationSolverScreen';

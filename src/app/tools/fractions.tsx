@@ -1,0 +1,1 @@
+export { FractionsScreen as default } from '../../features/tools/fractions/FractionsScreen';

@@ -1,0 +1,1 @@
+export { PrimesScreen as default } from '../../features/tools/primes/PrimesScreen';

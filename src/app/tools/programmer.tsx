@@ -1,0 +1,1 @@
+export { ProgrammerScreen as default } from '../../features/tools/programmer/ProgrammerScreen';

@@ -1,0 +1,42 @@
+import type { FloatFunction } from '../../../math/graph/sampling';
+import type { DetailRow, FieldErrors, ToolEvaluation } from '../form/toolEvaluation';
+
+/** One value of an unknown, as displayed. */
+export interface SolutionLine {
+  /** Such as "x₁". */
+  name: string;
+  /** The exact form where there is one, and otherwise the decimal. */
+  text: string;
+  /** Whether text is a rounded decimal. */
+  isRounded: boolean;
+  /** The decimal of an exact form, with its sign: "≈ 1.618". */
+  decimalText: string | null;
+}
+
+export interface SolutionChart {
+  evaluate: FloatFunction;
+  roots: number[];
+  xRange: [number, number];
+  summary: string;
+}
+
+export interface SolverDetails {
+  /** Empty when the result is a statement, such as "No solution". */
+  lines: SolutionLine[];
+  chart: SolutionChart | null;
+  steps: DetailRow[];
+  /** Each equation of a system with the solution put in. */
+  checks: string[];
+}
+
+export type SolverEvaluation = ToolEvaluation<'equation-solver', SolverDetails>;
+
+export const NO_DETAILS: SolverDetails = { lines: [], chart: null, steps: [], checks: [] };
+
+export function formatSolutionLine({ name, text, isRounded }: SolutionLine): string {
+  return `${name} ${isRounded ? '≈' : '='} ${text}`;
+}
+
+export function createPrompt(prompt: string, errors?: FieldErrors): SolverEvaluation {
+  return { caption: 'Result', result: null, prompt, errors };
+}
