@@ -8,7 +8,7 @@ import { listCalculationLabels } from './labelCalculation';
 import { selectFittingLabel } from './labelLength';
 import type { LabelSubject } from './labelSubject';
 import { findMentionAt } from './labelQuantity';
-import { findMentions } from './mentions';
+import { findMentions, GENERIC_NOUN } from './mentions';
 import { capitalize } from './words';
 
 /** What a tool's result is about, where its summary does not say so already. */
@@ -60,7 +60,7 @@ function listAnswerLabels(question: string, candidate: Candidate, caption: strin
   if (candidate.intent === 'word_arithmetic') {
     const count = usedMentions.find(({ isCount }) => isCount);
     const nouns = usedMentions.flatMap(({ noun }) =>
-      noun === null || noun.startsWith('amount') ? [] : [noun],
+      noun === null || noun.startsWith(GENERIC_NOUN) ? [] : [noun],
     );
     if (nouns.length === 0) {
       const labels = listCalculationLabels(candidate.expression ?? '', DEFAULT_FORMAT_OPTIONS);
@@ -84,7 +84,7 @@ function listAnswerLabels(question: string, candidate: Candidate, caption: strin
     ({ noun, isCount }) =>
       noun &&
       !isCount &&
-      !noun.startsWith('amount') &&
+      !noun.startsWith(GENERIC_NOUN) &&
       !noun.split(' ').some((word) => cardText.includes(word)),
   )?.noun;
   const values = quantities.map((quantity) => formatQuantity(quantity, DEFAULT_FORMAT_OPTIONS));

@@ -4,8 +4,11 @@ import { capitalize, joinWords, readNounPhrase, splitWords } from './words';
 
 export const DEFAULT_ANSWER_LABEL = 'Answer';
 
-const REQUEST_PATTERN =
-  /\b(how (many|much|far|long|fast|old|tall|heavy)|what|whats|find|calculate)\b/g;
+/** In order of preference: "find" is only a verb of the story when "how many" is there too. */
+const REQUEST_PATTERNS = [
+  /\bhow (many|much|far|long|fast|old|tall|heavy)\b/g,
+  /\b(whats?|find|calculate)\b/g,
+];
 
 /** A pattern matches the request, and $1 is its first group. */
 const AMOUNT_LABELS: [RegExp, string][] = [
@@ -23,9 +26,15 @@ const AMOUNT_LABELS: [RegExp, string][] = [
   [/\b(price|cost) per (\w+)/, '$1 per $2'],
   [/\b(?:per|a|an|each) (hour|day|week|month|year|person)\b/, 'Per $1'],
   [/\bper (\w+)/, 'Per $1'],
-  [/\b(each|apiece)\b/, 'Each'],
-  [/\b(profit|balance|remainder|percentage|percent|fraction|speed|distance|sum|product)\b/, '$1'],
-  [/\b(earn|earned|make|paycheck)\b.*(?<!\d)$/, 'Earnings'],
+  [/^(how|what|find).*\beach\b/, 'Each'],
+  [
+    /\b(profit|balance|remainder|percentage|percent|fraction|speed|distance|sum|product|average)\b/,
+    '$1',
+  ],
+  [/^how much (?:money )?(do|did|will|would|can)\w* .*\b(earn|make)\b|\bpaycheck\b/, 'Earnings'],
+  [/\bweigh\b/, 'Weight'],
+  [/\bmpg\b/, 'Miles per gallon'],
+  [/\bprice\b/, 'Price'],
   [/\b(cost|spend|spent|pay|owe|bill)\b/, 'Cost'],
   [/\b(total|in all|altogether|together|combined)\b/, 'Total'],
 ];
@@ -57,7 +66,9 @@ export function labelAnswer(question: string): string {
 
 /** Returns the last clause that asks something, or else the last clause. */
 function findRequest(question: string): string {
-  const start = [...question.matchAll(REQUEST_PATTERN)].pop()?.index;
+  const start = REQUEST_PATTERNS.map(
+    (pattern) => [...question.matchAll(pattern)].pop()?.index,
+  ).find((index) => index !== undefined);
   if (start !== undefined) return question.slice(start).split(/[?!]|\. | if /)[0];
   return (
     question
@@ -76,7 +87,7 @@ function applyFirstRule(rules: [RegExp, string][], text: string): string | null 
 }
 
 function labelCount(text: string): string | null {
-  const words = splitWords(text.replace(/^(more|fewer|less) /, ''));
+  const words = splitWords(text.replace(/^(more|fewer|less|total) /, ''));
   const phrase = readNounPhrase(words, 0);
   const noun = joinWords(phrase);
   const label = applyFirstRule(COUNT_LABELS, text);

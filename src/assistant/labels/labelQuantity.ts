@@ -28,6 +28,9 @@ const OPERAND_LABELS: [RegExp, string][] = [
   [/product of \S+ and #/, 'Multiplier'],
   [/(and|,) #/, 'Other number'],
 ];
+/** Matches "more apples than Ann" and "years older than the dog". */
+const COMPARISON_PATTERN =
+  /^(?:\w+ )?(?:more|less|(?!per)\w+er)\b[^,.?]* than (?:the |a |his |her |my )?\w+/;
 const DEFAULT_LABEL = 'Starting number';
 
 /** Names the number at span in the question's own words: "Red apples", "Cookies eaten", "Rent". */
@@ -48,12 +51,13 @@ export function nameMention(mention: Mention, mentions: Mention[]): string | nul
   if (nextWords[0] === 'times' && ['as', 'more'].includes(nextWords[1])) return 'times as many';
   if (nextWords[0] === 'as' && ['many', 'much'].includes(nextWords[1])) return 'times as many';
   if (noun === null) return null;
-  if (nextWords.includes('than')) return noun === 'amount' ? 'difference' : `difference in ${noun}`;
+  const comparison = COMPARISON_PATTERN.exec(nextWords.join(' '));
+  if (comparison) return comparison[0].replace(/^(dollars|cents) /, '');
 
   const rivals = mentions.filter((other) => other !== mention && other.noun === noun);
   const countDistinctions = (key: keyof MentionContext): number => {
     if (context[key] === null) return 0;
-    if (rivals.length === 0) return noun === 'amount' ? 1 : 0;
+    if (rivals.length === 0) return noun === GENERIC_NOUN ? 1 : 0;
     return rivals.filter((other) => other.context[key] !== context[key]).length;
   };
   const bestKey = CONTEXT_KEYS.reduce((best, key) =>
@@ -64,6 +68,6 @@ export function nameMention(mention: Mention, mentions: Mention[]): string | nul
 }
 
 function labelOperand({ previousWords, nextWords }: Mention): string {
-  const nearbyText = [...[...previousWords].reverse(), '#', ...nextWords].join(' ').toLowerCase();
+  const nearbyText = [...previousWords, '#', ...nextWords].join(' ').toLowerCase();
   return OPERAND_LABELS.find(([pattern]) => pattern.test(nearbyText))?.[1] ?? DEFAULT_LABEL;
 }

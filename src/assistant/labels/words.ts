@@ -29,7 +29,7 @@ const FUNCTION_WORDS = createWordSet(`a an the this that these those my your his
   now later again ago today yesterday tomorrow tonight total altogether together apiece ea equally
   evenly exactly plus minus times x squared cubed equals equal please calculate ok next initially
   originally afterwards too very really left remaining daily weekly monthly yearly hourly divided
-  multiplied multiply subtract like roughly`);
+  multiplied multiply subtract like roughly last currently`);
 const IRREGULAR_PLURALS = createWordSet(
   'people children men women feet fish sheep deer geese mice',
 );
@@ -89,7 +89,9 @@ export function readNounPhrase(words: Word[], startIndex: number): Word[] {
 export function readNounPhraseBackward(words: Word[], endIndex: number): Word[] {
   const isHead =
     isNoun(words[endIndex]) ||
-    (words[endIndex]?.wordClass === 'verb' && isDeterminer(words[endIndex - 1]));
+    (words[endIndex]?.wordClass === 'verb' &&
+      (isDeterminer(words[endIndex - 1]) ||
+        ['is', 'was', 'costs'].includes(words[endIndex + 1]?.text)));
   if (!isHead) return [];
   const modifier = words[endIndex - 1];
   const hasModifier = isNoun(modifier) && !isPlural(modifier.text);
