@@ -1,0 +1,82 @@
+// npm run eval:assistant -- CASES... [--output FILE] [--model DIRECTORY] [--failures]
+import { readFileSync, writeFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import { LOW_CONFIDENCE_THRESHOLD } from '../src/assistant/interpretation';
+import { runAskCase, type AskCase, type CaseResult } from './assistant/askCase';
+import { createNodeAssistant } from './assistant/createNodeAssistant';
+
+const DEFAULT_CASES_PATH = 'test/cases/ask-everyday.jsonl';
+
+function formatShare(
+  results: readonly CaseResult[],
+  isCounted: (result: CaseResult) => boolean,
+): string {
+  const count = results.filter(isCounted).length;
+  const percent = results.length === 0 ? '' : ` (${((100 * count) / results.length).toFixed(1)}%)`;
+  return `${count} of ${results.length}${percent}`;
+}
+
+function printFailure({ askCase, interpretation, values }: CaseResult): void {
+  const roles = interpretation.quantities
+    .filter(({ status }) => status !== 'unused')
+    .map(({ role, value }) => `${role}=${value}`);
+  const reading =
+    interpretation.formula === undefined ? roles.join(' ') : interpretation.expression;
+  console.log(
+    `${askCase.question}\n    ${interpretation.confidence.toFixed(2)} ${interpretation.intent} ${reading}` +
+      ` gave ${values}, expected ${askCase.expectedAnswers?.join(' or ') ?? null}`,
+  );
+}
+
+function printScores(results: readonly CaseResult[]): void {
+  for (const topic of new Set(results.map(({ askCase }) => askCase.topic))) {
+    const topicResults = results.filter(({ askCase }) => askCase.topic === topic);
+    console.log(`  ${topic}: ${formatShare(topicResults, (result) => result.isCorrect)}`);
+  }
+  const mustDecline = results.filter(({ askCase }) => askCase.expectedAnswers === null);
+  const confident = results.filter(
+    ({ values, interpretation }) =>
+      values !== null && interpretation.confidence >= LOW_CONFIDENCE_THRESHOLD,
+  );
+  console.log(
+    `First interpretation correct: ${formatShare(results, (result) => result.isCorrect)}`,
+  );
+  console.log(`Correct within three: ${formatShare(results, (result) => result.isAnyCorrect)}`);
+  console.log(
+    `Must-decline rows declined: ${formatShare(mustDecline, (result) => result.isCorrect)}`,
+  );
+  console.log(
+    `Wrong among confident answers: ${formatShare(confident, (result) => !result.isCorrect)}`,
+  );
+}
+
+function formatOutputLine({ askCase, values, interpretation, alternatives }: CaseResult): string {
+  return `${JSON.stringify({ id: askCase.id, values, confidence: interpretation.confidence, alternatives })}\n`;
+}
+
+async function evaluateAssistant(): Promise<void> {
+  const { values: options, positionals } = parseArgs({
+    options: {
+      output: { type: 'string' },
+      model: { type: 'string' },
+      failures: { type: 'boolean' },
+    },
+    allowPositionals: true,
+  });
+  const assistant = createNodeAssistant(options.model);
+  const outputLines: string[] = [];
+  for (const casesPath of positionals.length > 0 ? positionals : [DEFAULT_CASES_PATH]) {
+    const results: CaseResult[] = [];
+    for (const line of readFileSync(casesPath, 'utf8').trim().split('\n')) {
+      results.push(await runAskCase(assistant, JSON.parse(line) as AskCase));
+    }
+    console.log(`\n${casesPath}`);
+    if (options.failures) results.filter((result) => !result.isCorrect).forEach(printFailure);
+    printScores(results);
+    outputLines.push(...results.map(formatOutputLine));
+  }
+  if (options.output !== undefined) writeFileSync(options.output, outputLines.join(''));
+}
+
+void evaluateAssistant();

@@ -1,0 +1,98 @@
+import type { Entity } from '../entities/entity';
+import { getIntent, INTENT_IDS } from '../intents/registry';
+import type { IntentPrediction, ModelOutput } from '../runModel';
+import { assignRoles, listRoleOptions } from './assignRoles';
+import { createFormula, listEntityIndexes } from './formula';
+import type { Vocabulary } from './vocabulary';
+
+/** One reading of the question, before the engine has checked it. */
+export interface Hypothesis {
+  intent: string;
+  /** One for each entity; null for an unused entity. */
+  roles: (string | null)[];
+  formula: string | null;
+  conceptId: string | null;
+  probability: number;
+}
+
+export interface DecodingInput {
+  question: string;
+  entities: readonly Entity[];
+  entityTokenIndexes: readonly number[];
+  output: ModelOutput;
+  vocabulary: Vocabulary;
+}
+
+export const OUT_OF_SCOPE_INTENT = 'out_of_scope';
+export const DECLINING_INTENTS = [OUT_OF_SCOPE_INTENT, 'needs_live_data'];
+const CONCEPT_COUNT = 3;
+
+function createHypothesis(intent: string, probability: number): Hypothesis {
+  return { intent, roles: [], formula: null, conceptId: null, probability };
+}
+
+function listConcepts({ output, vocabulary }: DecodingInput): Hypothesis[] {
+  return vocabulary.concepts
+    .map((conceptId, index) => ({
+      ...createHypothesis(
+        conceptId === null ? OUT_OF_SCOPE_INTENT : 'explain',
+        Math.exp(output.conceptScores[index]),
+      ),
+      conceptId,
+    }))
+    .sort((first, second) => second.probability - first.probability)
+    .slice(0, CONCEPT_COUNT);
+}
+
+/** The expression decides which entities are used; the role head only labels them. */
+function listExpressions(
+  input: DecodingInput,
+  intent: string,
+  { roleScores }: IntentPrediction,
+): Hypothesis[] {
+  const labelRoles = input.entities.map((entity, index) => {
+    const options = listRoleOptions(
+      entity,
+      roleScores[index],
+      getIntent(intent).roles,
+      input.vocabulary,
+    );
+    return options.find(({ role }) => role !== null)?.role?.id ?? null;
+  });
+  return input.output.expressions.flatMap(({ choices, score }) => {
+    const formula = createFormula(choices, input.entityTokenIndexes);
+    const usedIndexes = formula === null ? [] : listEntityIndexes(formula);
+    if (usedIndexes.length === 0 && !formula?.match(/pi|e\b/)) return [];
+    const roles = labelRoles.map((role, index) => (usedIndexes.includes(index) ? role : null));
+    return [{ ...createHypothesis(intent, Math.exp(score)), roles, formula }];
+  });
+}
+
+/** Each probability is conditional on the intent. */
+function listIntentHypotheses(input: DecodingInput, prediction: IntentPrediction): Hypothesis[] {
+  const intent = input.vocabulary.intents[prediction.intentIndex];
+  if (DECLINING_INTENTS.includes(intent)) return [createHypothesis(intent, 1)];
+  if (intent === 'explain') return listConcepts(input);
+  // The intent head has spare outputs with no label.
+  if (!INTENT_IDS.includes(intent)) return [];
+  const { usesExpression, roles } = getIntent(intent);
+  if (usesExpression) return listExpressions(input, intent, prediction);
+  return assignRoles(input.entities, prediction.roleScores, roles, input.vocabulary).map(
+    (assignment) => ({
+      ...createHypothesis(intent, assignment.probability),
+      roles: assignment.roles,
+    }),
+  );
+}
+
+/** Combines the model's heads into complete readings, most probable first. */
+export function listHypotheses(input: DecodingInput): Hypothesis[] {
+  return input.output.intents
+    .flatMap((prediction) =>
+      listIntentHypotheses(input, prediction).map((hypothesis) => ({
+        ...hypothesis,
+        probability: hypothesis.probability * Math.exp(prediction.score),
+      })),
+    )
+    .sort((first, second) => second.probability - first.probability);
+}
