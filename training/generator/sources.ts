@@ -1,0 +1,58 @@
+import { generateStory } from '../stories/generateStory';
+import { generateTemplateExample } from '../templates/generateTemplateExample';
+import { PHONE_NOISE, PROSE_NOISE, type NoiseRates } from './addNoise';
+import { loadCorpus } from './loadCorpus';
+import type { Random } from './template/random';
+import type { TrainingExample } from './trainingExample';
+
+export interface ExampleSource {
+  name: string;
+  credit: string;
+  /** Relative number of examples. */
+  weight: number;
+  noise: NoiseRates;
+  sampleExample: (random: Random) => TrainingExample;
+}
+
+const GENERATED_SOURCES: readonly ExampleSource[] = [
+  {
+    name: 'templates',
+    credit: 'Model-written templates in training/templates',
+    weight: 50,
+    noise: PHONE_NOISE,
+    sampleExample: (random) => generateTemplateExample(random.nextFloat),
+  },
+  {
+    name: 'stories',
+    credit: 'Model-written stories in training/stories',
+    weight: 35,
+    noise: PROSE_NOISE,
+    sampleExample: (random) => generateStory(random.nextFloat),
+  },
+];
+
+function createCorpusSources(corpusDirectory: string): ExampleSource[] {
+  const { wordProblems, outOfScopeQuestions } = loadCorpus(corpusDirectory);
+  return [
+    {
+      name: 'public word problems',
+      credit: 'GSM8K (Cobbe et al., 2021; MIT) and DMath (Kim et al., 2023; MIT)',
+      weight: 12,
+      noise: PROSE_NOISE,
+      sampleExample: (random) => random.pick(wordProblems),
+    },
+    {
+      name: 'public out-of-scope questions',
+      credit:
+        'CLINC150 (Larson et al., 2019; CC BY 3.0) and NLU Evaluation Data (Liu, Eshghi, ' +
+        'Swietojanski and Rieser, 2019; CC BY 4.0), written by their crowd workers',
+      weight: 3,
+      noise: PHONE_NOISE,
+      sampleExample: (random) => random.pick(outOfScopeQuestions),
+    },
+  ];
+}
+
+export function createSources(corpusDirectory: string | undefined): ExampleSource[] {
+  return [...GENERATED_SOURCES, ...(corpusDirectory ? createCorpusSources(corpusDirectory) : [])];
+}
