@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { evaluateCase, isExpectedOutput } from './engine-cases/engineCase';
-import { readEngineCases } from './engine-cases/readEngineCases';
+import { evaluateCase, isExpectedOutput, type EngineCase } from './engine-cases/engineCase';
+import { readJsonLines } from './engine-cases/readJsonLines';
 
 const { values: options, positionals } = parseArgs({
   options: { output: { type: 'string' } },
@@ -10,7 +10,7 @@ const { values: options, positionals } = parseArgs({
 });
 const [casesPath = 'test/cases/engine.jsonl'] = positionals;
 
-const cases = readEngineCases(casesPath);
+const cases = readJsonLines<EngineCase>(casesPath);
 const outputs = cases.map(evaluateCase);
 
 if (options.output !== undefined) {

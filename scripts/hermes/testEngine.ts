@@ -1,23 +1,40 @@
 // Runs the engine's case files on the Hermes VM, whose BigInt limit Node does not have.
-import { readEngineCases } from '../engine-cases/readEngineCases';
-import { isExpectedOutput, type CaseOutput } from '../engine-cases/engineCase';
+import { isDeepStrictEqual } from 'node:util';
+
+import { isExpectedOutput, type CaseOutput, type EngineCase } from '../engine-cases/engineCase';
+import { readJsonLines } from '../engine-cases/readJsonLines';
+import { isTextCase, type TextCase } from '../engine-cases/textCase';
 import { runOnHermes } from './runOnHermes';
 
-const CASE_PATHS = ['test/cases/engine.jsonl'];
+const engineCases = [
+  ...readJsonLines<EngineCase>('test/cases/engine.jsonl'),
+  ...readJsonLines<EngineCase>('test/cases/engine-hard.jsonl'),
+];
+const textCases = readJsonLines<TextCase>('test/cases/tools.jsonl').filter(isTextCase);
 
-const casePaths = process.argv.length > 2 ? process.argv.slice(2) : CASE_PATHS;
-const cases = casePaths.flatMap(readEngineCases);
-
-const outputs = runOnHermes<CaseOutput[]>(`
+const [engineOutputs, textOutputs] = runOnHermes<[CaseOutput[], unknown[]]>(`
   import { evaluateCase } from './scripts/engine-cases/engineCase';
-  print(JSON.stringify(${JSON.stringify(cases)}.map(evaluateCase)));
+  import { evaluateTextCase } from './scripts/engine-cases/textCase';
+  print(JSON.stringify([
+    ${JSON.stringify(engineCases)}.map(evaluateCase),
+    ${JSON.stringify(textCases)}.map(evaluateTextCase),
+  ]));
 `);
 
-const failures = cases.flatMap((engineCase, index) =>
-  isExpectedOutput(engineCase, outputs[index])
-    ? []
-    : [`${JSON.stringify(engineCase)} returned ${JSON.stringify(outputs[index])}`],
-);
-for (const failure of failures) console.error(failure);
-console.log(`Hermes: ${cases.length - failures.length} of ${cases.length} cases pass`);
+const outcomes = [
+  ...engineCases.map((row, index) => {
+    const output = engineOutputs[index];
+    return { row, output, isPassing: isExpectedOutput(row, output) };
+  }),
+  ...textCases.map((row, index) => {
+    const output = textOutputs[index];
+    return { row, output, isPassing: isDeepStrictEqual(output, row.expected) };
+  }),
+];
+const failures = outcomes.filter(({ isPassing }) => !isPassing);
+
+for (const { row, output } of failures) {
+  console.error(`${JSON.stringify(row)} returned ${JSON.stringify(output)}`);
+}
+console.log(`Hermes: ${outcomes.length - failures.length} of ${outcomes.length} cases pass`);
 process.exitCode = failures.length === 0 ? 0 : 1;

@@ -10,9 +10,9 @@ export const MAX_FACTORIAL_ARGUMENT = 10_000;
 
 /**
  * Limits the numerator and the denominator of an exact value. Hermes limits BigInt to 65,536 bits,
- * and the product of two operands of this size still fits.
+ * which holds the product of two such operands and the 500 digits that convert it to a decimal.
  */
-export const MAX_EXACT_BITS = 30_000;
+export const MAX_EXACT_BITS = 31_000;
 
 /** Significant digits in the stored text of an approximate value. */
 export const STORED_DIGIT_COUNT = 50;

@@ -35,7 +35,7 @@ const MAX_PRECISION = 500;
 const FULL_STRATEGY: Strategy = {
   precisions: [64, 128, 256, MAX_PRECISION],
   maxExactBits: MAX_EXACT_BITS,
-  timeoutMs: 10_000,
+  timeoutMs: 5000,
 };
 
 const LIVE_STRATEGY: Strategy = { precisions: [28, 64], maxExactBits: 4096, timeoutMs: 80 };

@@ -91,14 +91,20 @@ export function getDisplayTokens(
   });
 }
 
-/** Plain text has no token outline, so a negative or compound value needs parentheses. */
+function isJuxtaposed(neighbor: DisplayToken | undefined): boolean {
+  return neighbor?.kind === 'number' || neighbor?.kind === 'value';
+}
+
+/** Plain text has no token outline, so a value gets parentheses where it could be misread. */
 function getInlineText(token: DisplayToken, previous?: DisplayToken, next?: DisplayToken): string {
-  if (token.kind !== 'value' || !/^−|\/|\d[√π]/.test(token.text)) return token.text;
+  if (token.kind !== 'value') return token.text;
+  if (isJuxtaposed(previous) || isJuxtaposed(next)) return `(${token.text})`;
+  const isCompound = /^−|\/|\d[√π]/.test(token.text);
   const isDelimited =
     (previous === undefined || /^[(,;]$/.test(previous.text)) &&
     (next === undefined || /^[),;]$/.test(next.text));
   const isLeadingTerm = previous === undefined && next?.isSpaced && !token.text.includes('/');
-  return isDelimited || isLeadingTerm ? token.text : `(${token.text})`;
+  return !isCompound || isDelimited || isLeadingTerm ? token.text : `(${token.text})`;
 }
 
 function needsSpace(precedingText: string, previous: DisplayToken, text: string): boolean {

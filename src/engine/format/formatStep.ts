@@ -39,6 +39,7 @@ export function getStepSource(step: Step): string {
     case 'percent':
       return `${first}%`;
     case 'function':
+      if (step.functionName === 'sqrt') return `√${first}`;
       return step.functionName === '°'
         ? `${first}°`
         : `${step.functionName}(${operands.join(',')})`;

@@ -4,13 +4,13 @@ import {
   checkMagnitude,
   compareValues,
   decideSign,
+  divideValues,
   limitExactSize,
   multiplyValues,
 } from '../numbers/arithmetic';
 import { calculateGcd, estimateLog2, getAbsoluteInteger } from '../numbers/integers';
 import { checkDeadline, type Pass } from '../numbers/pass';
-import { Rational } from '../numbers/rational';
-import { createExact, createInteger, ONE, ZERO, type Value } from '../numbers/value';
+import { createInteger, ONE, ZERO, type Value } from '../numbers/value';
 import { requireInteger } from './rounding';
 
 /** Limits the running time of nCr and nPr. */
@@ -37,9 +37,9 @@ function countSelections(n: bigint, k: bigint, isOrdered: boolean, pass: Pass): 
   let count: Value = ONE;
   for (let start = 0n; start < k; start += batchSize) {
     const end = start + batchSize < k ? start + batchSize : k;
-    const numerator = multiplyRange(n - end + 1n, n - start);
-    const denominator = isOrdered ? 1n : multiplyRange(start + 1n, end);
-    count = multiplyValues(count, createExact(Rational.of(numerator, denominator)), pass);
+    count = multiplyValues(count, createInteger(multiplyRange(n - end + 1n, n - start)), pass);
+    if (!isOrdered)
+      count = divideValues(count, createInteger(multiplyRange(start + 1n, end)), pass);
     checkMagnitude(count);
     checkDeadline(pass);
   }

@@ -61,10 +61,11 @@ function defineVariadic(
   name: string,
   evaluate: FunctionDefinition['evaluate'],
   evaluateFloat: (values: number[]) => number,
+  minArgumentCount = 1,
 ): FunctionDefinition {
   return {
     name,
-    minArgumentCount: 1,
+    minArgumentCount,
     maxArgumentCount: Infinity,
     evaluate,
     evaluateFloat: (...values) => evaluateFloat(values),
@@ -125,11 +126,17 @@ export const FUNCTION_DEFINITIONS: readonly FunctionDefinition[] = [
   defineVariadic('min', statistics.findMinimum, (values) => Math.min(...values)),
   defineVariadic('max', statistics.findMaximum, (values) => Math.max(...values)),
 
-  defineVariadic('gcd', combinatorics.calculateGcdOfValues, (values) =>
-    values.reduce(floats.calculateFloatGcd, 0),
+  defineVariadic(
+    'gcd',
+    combinatorics.calculateGcdOfValues,
+    (values) => values.reduce(floats.calculateFloatGcd),
+    2,
   ),
-  defineVariadic('lcm', combinatorics.calculateLcmOfValues, (values) =>
-    values.reduce(floats.calculateFloatLcm, 1),
+  defineVariadic(
+    'lcm',
+    combinatorics.calculateLcmOfValues,
+    (values) => values.reduce(floats.calculateFloatLcm),
+    2,
   ),
   defineBinary('mod', rounding.calculateModulo, floats.calculateFloatModulo),
   defineUnary('abs', getAbsoluteValue, Math.abs),

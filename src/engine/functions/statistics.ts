@@ -20,21 +20,30 @@ export function calculateMean(values: Value[], pass: Pass): Value {
   return divideValues(calculateSum(values, pass), createInteger(values.length), pass);
 }
 
-function compareWithDeadline(left: Value, right: Value, pass: Pass): number {
+/** Identical balls are interchangeable, so their order needs no decision. */
+function compareForOrdering(left: Value, right: Value, pass: Pass): number {
   checkDeadline(pass);
+  if (left.kind === 'approximate' && right.kind === 'approximate') {
+    if (left.exactLogarithm && right.exactLogarithm) {
+      return compareValues(left.exactLogarithm, right.exactLogarithm, pass);
+    }
+    const { midpoint, logRadius } = left.ball;
+    const isIdentical = logRadius === right.ball.logRadius && midpoint.equals(right.ball.midpoint);
+    if (isIdentical && !left.exactLogarithm && !right.exactLogarithm) return 0;
+  }
   return compareValues(left, right, pass);
 }
 
 export function findMinimum(values: Value[], pass: Pass): Value {
-  return values.reduce((min, value) => (compareWithDeadline(value, min, pass) < 0 ? value : min));
+  return values.reduce((min, value) => (compareForOrdering(value, min, pass) < 0 ? value : min));
 }
 
 export function findMaximum(values: Value[], pass: Pass): Value {
-  return values.reduce((max, value) => (compareWithDeadline(value, max, pass) > 0 ? value : max));
+  return values.reduce((max, value) => (compareForOrdering(value, max, pass) > 0 ? value : max));
 }
 
 export function calculateMedian(values: Value[], pass: Pass): Value {
-  const sorted = [...values].sort((left, right) => compareWithDeadline(left, right, pass));
+  const sorted = [...values].sort((left, right) => compareForOrdering(left, right, pass));
   const middleIndex = Math.floor(sorted.length / 2);
   if (sorted.length % 2 === 1) return sorted[middleIndex];
   return calculateMean([sorted[middleIndex - 1], sorted[middleIndex]], pass);

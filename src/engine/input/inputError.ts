@@ -14,6 +14,8 @@ export interface InputFailure {
   error: InputError;
 }
 
+export type NormalizeResult = { ok: true; source: string } | InputFailure;
+
 export function createInputFailure(code: InputError['code'], fragment = ''): InputFailure {
   return { ok: false, error: { code, fragment } };
 }

@@ -2,8 +2,8 @@ import type { DecimalSeparator } from '../format/notation';
 import { findFunction, type FunctionDefinition } from '../functions/registry';
 import { MAX_EXPRESSION_LENGTH } from '../limits';
 import { normalizeCharacters } from './characters';
-import { createInputFailure, type InputFailure } from './inputError';
-import { resolveSeparators } from './separators';
+import { createInputFailure, type NormalizeResult } from './inputError';
+import { convertNumberText, findArgumentSeparator } from './numberText';
 
 export interface InputOptions {
   decimalSeparator: DecimalSeparator;
@@ -11,59 +11,16 @@ export interface InputOptions {
   variableNames?: readonly string[];
 }
 
-export type NormalizeResult = { ok: true; source: string } | InputFailure;
-
 /** Grouping and spaces are removed, so longer text can still fit the expression limit. */
 const MAX_TEXT_LENGTH = 2 * MAX_EXPRESSION_LENGTH;
 
 // A number with its separators and exponent, an x or a word, or one other character.
 const LEXEME_PATTERN =
   /([.,]?\d(?:[\d.,']*\d| \d{3}(?!\d)(?:[\d.,]*\d)?)*\.?)([eE][+-]?\d+)?|[xX](?=\d)|[A-Za-z]\w*|\s+|[^]/g;
+const OPERAND_END_PATTERN = /[\w)%²³!°π]$/;
+/** After an operand, `mod (` starts a group and not an argument list. */
+const INFIX_MOD_PATTERN = /[\w)%²³!°π] ?mod ?$/i;
 const MIXED_NUMBER_PATTERN = /(^|[^\w.,'])(\d+) +([1-9]\d?)\/(\d+)(?![\w.]|,\d)/g;
-
-/** The function whose argument list is the innermost open parenthesis, if it takes commas. */
-type ArgumentList = FunctionDefinition | undefined;
-
-function findArgumentList(precedingLexeme: string): ArgumentList {
-  const definition = findFunction(precedingLexeme);
-  return definition !== undefined && definition.maxArgumentCount > 1 ? definition : undefined;
-}
-
-function convertNumber(text: string, decimalSeparator: DecimalSeparator): NormalizeResult {
-  const source = resolveSeparators(text, decimalSeparator);
-  if (source !== null) return { ok: true, source };
-  return createInputFailure(text.includes(' ') ? 'ambiguous_space' : 'invalid_grouping', text);
-}
-
-/** Converts digits and commas in an argument list, where a comma may separate arguments. */
-function convertArguments(
-  text: string,
-  definition: FunctionDefinition,
-  decimalSeparator: DecimalSeparator,
-): NormalizeResult {
-  const parts = text.split(',');
-  const singleNumber = resolveSeparators(text, decimalSeparator);
-  const hasGrouping = /^[1-9][\d,]*,\d{3}(?:\.\d*)?$/.test(text);
-  if (singleNumber !== null && (decimalSeparator === ',' || hasGrouping)) {
-    const isDecimalComma = decimalSeparator === ',' && /^\d*,\d+$/.test(text);
-    const hasOptionalArgument =
-      definition.minArgumentCount === 1 && definition.maxArgumentCount === 2;
-    if (isDecimalComma && hasOptionalArgument) return { ok: true, source: singleNumber };
-
-    const needsTwoArguments = !hasOptionalArgument && !/^0\d/.test(parts[1]) && parts.length === 2;
-    const isPair =
-      needsTwoArguments && (definition.minArgumentCount === 2 || isPairFunction(definition));
-    if (!isPair) return createInputFailure('ambiguous_separator', text);
-  }
-  const invalidPart = parts.find((part) => !/^\d*\.?\d*$/.test(part));
-  if (invalidPart !== undefined) return createInputFailure('invalid_grouping', invalidPart);
-  return { ok: true, source: text };
-}
-
-/** gcd and lcm accept one argument, but nobody means that by `gcd(12,144)`. */
-function isPairFunction({ name }: FunctionDefinition): boolean {
-  return name === 'gcd' || name === 'lcm';
-}
 
 function isMultiplicationWord(
   word: string,
@@ -81,38 +38,39 @@ function isMultiplicationWord(
 
 function convertLexemes(text: string, options: InputOptions): NormalizeResult {
   const { decimalSeparator } = options;
-  // A semicolon or a spaced comma separates the arguments, so other commas are inside numbers.
-  const hasExplicitSeparators = /;|,\s/.test(text);
-  const argumentLists: ArgumentList[] = [];
+  const argumentSeparator = findArgumentSeparator(text);
+  // One entry for each open parenthesis: the function that it belongs to, if any.
+  const openCalls: (FunctionDefinition | undefined)[] = [];
   let source = '';
   let previousLexeme = '';
 
   for (const match of text.matchAll(LEXEME_PATTERN)) {
     const [lexeme, numberText, exponentText = ''] = match;
-    const argumentList = argumentLists[argumentLists.length - 1];
-    const followsOperand = /[\w)%²³!°π]$/.test(previousLexeme);
-
-    if (numberText !== undefined) {
-      if (/^[.,]?\d/.test(previousLexeme)) {
-        return createInputFailure('ambiguous_space', `${previousLexeme} ${lexeme}`);
-      }
-      const startsWithSeparator = numberText.startsWith(',') && followsOperand;
-      const digits = startsWithSeparator ? numberText.slice(1) : numberText;
-      const converted =
-        argumentList !== undefined && digits.includes(',') && !hasExplicitSeparators
-          ? convertArguments(digits, argumentList, decimalSeparator)
-          : convertNumber(digits, decimalSeparator);
-      if (!converted.ok) return converted;
-      source += (startsWithSeparator ? ',' : '') + converted.source + exponentText.toUpperCase();
-    } else if (/^\s/.test(lexeme)) {
+    if (/^\s/.test(lexeme)) {
       source += ' ';
       continue;
-    } else {
-      if (lexeme === '(') argumentLists.push(findArgumentList(previousLexeme));
-      if (lexeme === ')') argumentLists.pop();
+    }
+    if (numberText === undefined) {
+      if (lexeme === '(') {
+        openCalls.push(INFIX_MOD_PATTERN.test(source) ? undefined : findFunction(previousLexeme));
+      }
+      if (lexeme === ')') openCalls.pop();
       const followingText = text.slice(match.index + lexeme.length);
       const isMultiplication = isMultiplicationWord(lexeme, previousLexeme, followingText, options);
       source += isMultiplication ? '*' : lexeme.replace(';', ',');
+    } else {
+      const startsWithSeparator =
+        lexeme.startsWith(',') && OPERAND_END_PATTERN.test(previousLexeme);
+      if (!startsWithSeparator && /^[.,]?\d/.test(previousLexeme)) {
+        return createInputFailure('ambiguous_space', `${previousLexeme} ${lexeme}`);
+      }
+      const converted = convertNumberText(startsWithSeparator ? numberText.slice(1) : numberText, {
+        decimalSeparator,
+        argumentSeparator,
+        enclosingFunction: openCalls[openCalls.length - 1],
+      });
+      if (!converted.ok) return converted;
+      source += (startsWithSeparator ? ',' : '') + converted.source + exponentText.toUpperCase();
     }
     previousLexeme = lexeme;
   }
@@ -136,6 +94,7 @@ export function normalizeInput(text: string, options: InputOptions): NormalizeRe
   const cleanText = normalizeCharacters(text)
     .trim()
     .replace(/^[=≈]\s*|\s*=$/g, '')
+    .replace(/^(-?\d+),$/, '$1') // A decimal comma whose digits are still to be typed.
     .replace(MIXED_NUMBER_PATTERN, convertMixedNumber);
   if (cleanText === '') return createInputFailure('empty');
 

@@ -10,9 +10,11 @@ export type NumberListResult =
   { ok: true; values: Rational[]; skippedItems: string[] } | InputFailure;
 
 const MAX_ITEM_LENGTH = 100;
-const CELL_DELIMITER_PATTERN = /[\r\n\t;]|[,:] /;
+const CELL_DELIMITER_PATTERN = /[\r\n\t;]|[,:] |",|,"/;
 // A sign, digits with separators, an exponent and a percent sign, which is ignored.
 const NUMBER_PATTERN = /^([+-]?) ?([.,]?\d(?:[\d.,' ]*\d)?)\.?([eE][+-]?\d{1,3})? ?%?$/;
+/** `100 200` could be one number or two. */
+const SPACED_TRIPLES_PATTERN = /^[1-9]\d\d(?: [1-9]\d\d)+$/;
 const FRACTION_PATTERN = /^(-?)\(?(?:(\d+)[ +])?(\d+)\/([1-9]\d*)\)?$/;
 
 /** Returns null unless `item` is one number. Expressions are excluded: `2027-01-10` is a date. */
@@ -32,34 +34,38 @@ function readNumber(item: string, decimalSeparator: DecimalSeparator): Rational 
   return sign === '-' ? magnitude.negate() : magnitude;
 }
 
-/** Returns the items of a cell, or null when its commas could be inside numbers or between them. */
-function splitCell(
-  cell: string,
-  isOnlyCell: boolean,
-  separator: DecimalSeparator,
-): string[] | null {
-  const isNumber = readNumber(cell, separator) !== null;
-  if (!isNumber) {
-    // A heading such as "Week 1" is one item.
-    return /,/.test(cell) ? cell.split(',') : /[a-df-z]/i.test(cell) ? [cell] : cell.split(' ');
-  }
-  if (separator === ',' || !cell.includes(',')) return [cell];
+/** What separates the cells, which limits what a comma inside a cell can mean. */
+type ListShape = 'single_cell' | 'lines' | 'row';
 
-  const integerPart = cell.replace(/^[+-]|\..*|%/g, '');
-  if (!isOnlyCell) {
-    const hasUnambiguousComma =
-      isGroupedInteger(integerPart) || /^-?[1-9]\d*[. ']\d{3}\D/.test(cell);
-    return hasUnambiguousComma ? [cell] : null;
-  }
-  // On its own, `100,200,300` is a list, but `1,250` and `1,000,000` may be one number.
-  const mayBeGrouped = /^\d{1,2},\d{3}$|,0\d\d/.test(integerPart) && isGroupedInteger(integerPart);
-  return mayBeGrouped ? null : cell.split(',');
+function splitIntoCells(text: string): { cells: string[]; shape: ListShape } {
+  const delimitedCells = text.split(CELL_DELIMITER_PATTERN);
+  // Without another delimiter, spaces separate values rather than group digits.
+  const cells = delimitedCells.length === 1 ? text.split(/ +(?!%|\d+\/\d)/) : delimitedCells;
+  if (cells.length === 1) return { cells, shape: 'single_cell' };
+  return { cells, shape: /[\t;"]/.test(text) ? 'row' : 'lines' };
 }
 
-function splitIntoCells(text: string): string[] {
-  const cells = text.trim().split(CELL_DELIMITER_PATTERN);
-  // In a single cell, spaces separate values rather than group digits.
-  return cells.length === 1 ? cells[0].split(/ +(?!%|\d+\/\d)/) : cells;
+/** Splits a cell that is not one number. A heading such as "Week 1" stays one item. */
+function splitCompoundCell(cell: string): string[] {
+  if (cell.includes(',')) return cell.split(',');
+  return /[a-df-z]/i.test(cell) ? [cell] : cell.split(' ');
+}
+
+/** Splits a cell that could be one number. Returns null when its commas have two readings. */
+function splitNumericCell(
+  cell: string,
+  shape: ListShape,
+  separator: DecimalSeparator,
+): string[] | null {
+  const commaCount = cell.split(',').length - 1;
+  if (commaCount === 0 || shape === 'row' || (commaCount === 1 && separator === ',')) return [cell];
+
+  const isGrouped = isGroupedInteger(cell.replace(/^[+-]|\..*|%/g, ''));
+  const hasOtherGrouping = /\d[. ']\d{3},/.test(cell);
+  if (shape === 'lines') return isGrouped || hasOtherGrouping ? [cell] : null;
+  // On its own, `100,200,300` is a list, but `1,250` and `1,000,000` may be one number.
+  const mayBeGrouped = isGrouped && /^\D?\d{1,2},\d{3}(?!,)|,0\d\d/.test(cell);
+  return mayBeGrouped ? null : cell.split(',');
 }
 
 /** Reads a spreadsheet row or column, or a typed list. Empty cells are ignored. */
@@ -67,16 +73,21 @@ export function parseNumberList(
   text: string,
   { decimalSeparator }: { decimalSeparator: DecimalSeparator },
 ): NumberListResult {
-  const cells = splitIntoCells(text);
+  const { cells, shape } = splitIntoCells(text.trim());
   const values: Rational[] = [];
   const skippedItems: string[] = [];
 
   for (const rawCell of cells) {
     if (isPlainNumber(rawCell, decimalSeparator)) {
       values.push(Rational.parse(rawCell));
+    } else if (SPACED_TRIPLES_PATTERN.test(rawCell)) {
+      return createInputFailure('ambiguous_space', rawCell);
     } else if (rawCell !== '') {
       const cell = normalizeCharacters(rawCell).replace(/"/g, '').trim().replace(/,$/, '');
-      const items = splitCell(cell, cells.length === 1, decimalSeparator);
+      const items =
+        readNumber(cell, decimalSeparator) === null
+          ? splitCompoundCell(cell)
+          : splitNumericCell(cell, shape, decimalSeparator);
       if (items === null) return createInputFailure('ambiguous_separator', cell);
       for (const item of items.filter((candidate) => candidate !== '')) {
         const value = readNumber(item, decimalSeparator);

@@ -1,7 +1,7 @@
 import { EngineException } from '../errors';
 import { MAX_DECIMAL_EXPONENT } from '../limits';
 import { addBalls, divideBalls, excludesZero, multiplyBalls, negateBall } from './ball';
-import { calculateGcd, estimateLog2 } from './integers';
+import { calculateSafeGcd, estimateLog2, isSafeInteger } from './integers';
 import type { Pass } from './pass';
 import { Rational } from './rational';
 import {
@@ -29,7 +29,9 @@ export function estimateBitCount(value: Rational): number {
 
 /** Converts `value` to a ball when it is too large to remain exact. */
 export function limitExactSize(value: ExactValue, pass: Pass): Value {
-  if (estimateBitCount(value.coefficient) <= pass.maxExactBits) return value;
+  const { coefficient } = value;
+  const isSmall = isSafeInteger(coefficient.numerator) && isSafeInteger(coefficient.denominator);
+  if (isSmall || estimateBitCount(coefficient) <= pass.maxExactBits) return value;
   return createApproximate(toBall(value, pass.precision));
 }
 
@@ -103,7 +105,7 @@ function multiplyExactValues(left: ExactValue, right: ExactValue): ExactValue | 
   const product = left.coefficient.multiply(right.coefficient);
   if (!hasRadical) return createExact(product, 1, hasPi);
 
-  const sharedFactor = Number(calculateGcd(BigInt(left.radicand), BigInt(right.radicand)));
+  const sharedFactor = calculateSafeGcd(left.radicand, right.radicand);
   const radicand = (left.radicand / sharedFactor) * (right.radicand / sharedFactor);
   if (radicand > MAX_RADICAND) return null;
   return createExact(product.multiply(Rational.of(sharedFactor)), radicand);

@@ -24,15 +24,19 @@ export function calculateGcd(first: bigint, second: bigint): bigint {
   if (divisor === 0n) return dividend;
   if (divisor === 1n) return 1n;
 
-  // The remaining iterations fit in doubles, which Hermes divides without allocating.
-  let smallDividend = Number(divisor);
-  let smallDivisor = Number(dividend % divisor);
-  while (smallDivisor !== 0) {
-    const remainder = smallDividend % smallDivisor;
-    smallDividend = smallDivisor;
-    smallDivisor = remainder;
+  return BigInt(calculateSafeGcd(Number(divisor), Number(dividend % divisor)));
+}
+
+/** As calculateGcd, for non-negative safe integers, which Hermes divides without allocating. */
+export function calculateSafeGcd(first: number, second: number): number {
+  let dividend = first;
+  let divisor = second;
+  while (divisor !== 0) {
+    const remainder = dividend % divisor;
+    dividend = divisor;
+    divisor = remainder;
   }
-  return BigInt(smallDividend);
+  return dividend;
 }
 
 /** Returns log2(|value|) to double precision, also beyond the double range; 0 for 0. */

@@ -1,5 +1,6 @@
 import {
   calculateGcd,
+  calculateSafeGcd,
   divideExactly,
   estimateLog2,
   getAbsoluteInteger,
@@ -8,6 +9,8 @@ import {
 } from './integers';
 
 const DECIMAL_PATTERN = /^([+-]?)(\d*)\.?(\d*)(?:[eE]([+-]?\d+))?$/;
+/** The digits of such a decimal, and its power of ten, are safe integers. */
+const SHORT_DECIMAL_PATTERN = /^-?\d{1,9}(?:\.\d{1,6})?$/;
 const DOUBLE_DIGIT_COUNT = 20;
 /** A longer expansion could exceed the BigInt limit of Hermes, so toString writes a fraction. */
 const MAX_TERMINATING_DECIMAL_PLACES = 1000;
@@ -42,6 +45,7 @@ export class Rational {
 
   /** Parses canonical text such as `-12.5`, `1E-7` or `5/9`. User input needs parseNumberInput. */
   static parse(text: string): Rational {
+    if (SHORT_DECIMAL_PATTERN.test(text)) return Rational.parseShortDecimal(text);
     const slashIndex = text.indexOf('/');
     if (slashIndex >= 0) {
       const dividend = Rational.parse(text.slice(0, slashIndex));
@@ -54,6 +58,15 @@ export class Rational {
     const digits = BigInt(match[2] + match[3]);
     const decimalPlaces = match[3].length - Number(match[4] ?? 0);
     return Rational.fromScaledInteger(match[1] === '-' ? -digits : digits, decimalPlaces);
+  }
+
+  /** Reduces in doubles, which makes reading a long list several times as fast. */
+  private static parseShortDecimal(text: string): Rational {
+    const pointIndex = text.indexOf('.');
+    const scale = pointIndex < 0 ? 1 : 10 ** (text.length - 1 - pointIndex);
+    const scaledInteger = Math.round(Number(text) * scale);
+    const gcd = calculateSafeGcd(Math.abs(scaledInteger), scale);
+    return new Rational(BigInt(scaledInteger / gcd), BigInt(scale / gcd));
   }
 
   /** Returns the shortest decimal that reads back as the finite double `value`. */
