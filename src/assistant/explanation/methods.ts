@@ -48,12 +48,21 @@ const METHODS: Record<string, string> = {
     'The score you need is the gap between the total that your target takes and what you have so far.',
   'prime_check composite_check next_prime previous_prime':
     'A prime is a whole number above 1 that only 1 and itself divide. Any other whole number above 1 is composite.',
-  'prime_count prime_list nth_prime':
+  'prime_count prime_list nth_prime first_primes':
     'Crossing out every multiple of 2, then of 3, then of 5 and so on leaves only the primes.',
   'prime_factors largest_prime_factor smallest_prime_factor':
     'Divide by the smallest prime that fits, and repeat with what is left until you reach 1.',
-  'divisors divisor_count':
+  'divisors divisor_count divisor_sum':
     'Every factor is a product of some of the number’s prime factors, so the calculator finds those and tries each combination.',
+  multiples: 'The multiples of a number are that number times 1, 2, 3 and so on.',
+  coprime_check: 'Numbers are coprime when 1 is the only factor that they share.',
+  discriminant:
+    'For ax² + bx + c, the discriminant is b² − 4ac. Its sign tells how many real roots there are.',
+  vertex:
+    'The vertex of ax² + bx + c lies at x = −b ÷ 2a. Putting that x back in gives its height.',
+  bit_length: 'Write the number in binary and count its digits.',
+  twos_complement:
+    'For a negative number, write its size in binary, flip every bit and add 1. Any other number keeps its plain binary digits.',
   divisibility_check: 'One number is divisible by another when dividing leaves no remainder.',
   'even_check odd_check':
     'A number is even when its last digit is 0, 2, 4, 6 or 8, and odd otherwise.',
@@ -91,7 +100,7 @@ const METHODS: Record<string, string> = {
   'days_in_period leap_year':
     'February has 29 days in a leap year: one divisible by 4, except century years that are not divisible by 400.',
   day_of_year: 'Add the days of the months before it to the day of the month.',
-  week_number: 'Weeks are counted from the start of the year, seven days at a time.',
+  week_number: 'ISO weeks start on Monday, and week 1 is the one with the year’s first Thursday.',
   'fraction_simplify ratio_simplify':
     'Dividing every part by their greatest common divisor keeps the proportion and gives the smallest whole numbers.',
   fraction_to_mixed:

@@ -9,6 +9,7 @@ const UNUSED_ROLE = 'unused';
 
 class TemplateRenderer {
   private question = '';
+  private endsWithSpelledValue = false;
   private readonly roles: RoleAnnotation[] = [];
   private readonly slotValues = new Map<string, SampledValue>();
   private readonly renderedSlotNames = new Set<string>();
@@ -50,10 +51,7 @@ class TemplateRenderer {
         return this.renderPattern(forms[node.formIndex] ?? forms[0]);
       }
       case 'slot':
-        this.renderedSlotNames.add(node.name);
-        return this.annotate(this.getSlot(node.name).role, () =>
-          this.appendText(this.getSlotValue(node.name).text),
-        );
+        return this.renderSlot(node.name);
       case 'annotation':
         return this.annotate(node.role, () => this.renderPattern(node.content));
     }
@@ -67,8 +65,18 @@ class TemplateRenderer {
       remainder = remainder.trimStart();
       if (/(^|[,.?!:])$/.test(this.question)) remainder = remainder.slice(1);
     }
+    // "5yr" is one token, but "five" needs a space before "yr".
+    if (this.endsWithSpelledValue && /^[a-z]/i.test(remainder)) remainder = ` ${remainder}`;
+    this.endsWithSpelledValue = false;
     const isAtWordStart = this.question === '' || this.question.endsWith(' ');
     this.question += isAtWordStart ? remainder.trimStart() : remainder;
+  }
+
+  private renderSlot(name: string): void {
+    const { text } = this.getSlotValue(name);
+    this.renderedSlotNames.add(name);
+    this.annotate(this.getSlot(name).role, () => this.appendText(text));
+    this.endsWithSpelledValue = /[a-z]{3}$/.test(text);
   }
 
   private renderPermutation(clauses: Pattern[]): void {

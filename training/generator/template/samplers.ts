@@ -96,6 +96,13 @@ function sampleFraction(random: Random): SampledValue {
   return { value: numerator / denominator, source, text };
 }
 
+function sampleMixedNumber(random: Random, min: number, max: number): SampledValue {
+  const whole = random.nextInteger(min, max);
+  const fraction = sampleFraction(random);
+  const separator = /^\d/.test(fraction.text) && random.nextBoolean(0.8) ? ' ' : ' and ';
+  return { value: whole + fraction.value, text: whole + separator + fraction.text };
+}
+
 function sampleList(random: Random, min: number, max: number): SampledValue {
   const sampleItem = random.pick([sampleNumber, sampleNumber, sampleNumber, sampleMoney]);
   const items = Array.from({ length: random.pick([2, 3, 3, 3, 4, 4, 4, 5, 5, 6, 7, 8, 10]) }, () =>
@@ -138,5 +145,6 @@ export const SAMPLERS: Record<string, Sampler> = {
   money: sampleMoney,
   percent: samplePercent,
   fraction: sampleFraction,
+  mixed: sampleMixedNumber,
   list: sampleList,
 };

@@ -1,6 +1,7 @@
 import {
   applyBinaryOperation,
   formatInt64,
+  WORD_BIT_COUNT,
   wrapToInt64,
   type BinaryOperation,
   type NumberBase,
@@ -87,7 +88,7 @@ function describeInteger(input: IntentInput, value: bigint): Calculation {
 }
 
 function applyOperation(left: bigint, operation: BinaryOperation, right: bigint): bigint {
-  if ([left, right].some((operand) => BigInt.asUintN(64, operand) < operand)) {
+  if ([left, right].some((operand) => BigInt.asUintN(WORD_BIT_COUNT, operand) < operand)) {
     throw new AnswerError('Bitwise operations take numbers of up to 64 bits');
   }
   const result = applyBinaryOperation(wrapToInt64(left), operation, wrapToInt64(right));
@@ -106,6 +107,16 @@ function defineOperation(id: string, title: string, operation: BinaryOperation):
       return describeInteger(input, result);
     },
   };
+}
+
+function calculateTwosComplement(input: IntentInput): Calculation {
+  const value = readInteger(input, input.get('value'));
+  const bitCount = Number(input.getInteger('width'));
+  if (bitCount < 1 || bitCount > WORD_BIT_COUNT || BigInt.asIntN(bitCount, value) !== value) {
+    throw new AnswerError(`This number doesn’t fit in ${bitCount} bits`);
+  }
+  const bits = BigInt.asUintN(bitCount, value).toString(2).padStart(bitCount, '0');
+  return { caption: 'Binary', results: [createText(bits)] };
 }
 
 function defineShift(id: string, title: string, operation: BinaryOperation): Intent {
@@ -141,6 +152,24 @@ export const BASE_INTENTS: Intent[] = [
     roles: [VALUE, SOURCE_BASE, TARGET_BASE],
     calculate: (input) =>
       describeInteger(input, applyOperation(readInteger(input, input.get('value')), 'xor', -1n)),
+  },
+  {
+    id: 'bit_length',
+    title: 'Bits needed',
+    roles: [VALUE, SOURCE_BASE],
+    calculate: (input) => {
+      const bits = formatInBase(readInteger(input, input.get('value')), 2);
+      return { caption: 'Bits', results: [createInteger(bits.length)] };
+    },
+  },
+  {
+    id: 'twos_complement',
+    title: 'Two’s complement',
+    roles: [
+      VALUE,
+      defineRole('width', 'Bits', 'number', { getDefault: () => ({ kind: 'number', value: '8' }) }),
+    ],
+    calculate: calculateTwosComplement,
   },
   {
     id: 'bit_count',

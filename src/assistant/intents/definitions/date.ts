@@ -17,7 +17,7 @@ import { AnswerError } from '../answerError';
 import { createInteger, createMeasure, createText } from '../answerValues';
 import type { Calculation, Intent } from '../intent';
 import type { IntentInput } from '../intentInput';
-import { defineRole, makeOptional } from '../role';
+import { defineRole, makeOptional, type Role } from '../role';
 import { DATE, END_DATE, getDate, START_DATE } from './dateRoles';
 import { RESULT_UNIT } from './financeTerms';
 
@@ -26,6 +26,15 @@ const DURATION = defineRole('duration', 'Time', 'measure', {
   isRepeatable: true,
   defaultUnitId: 'day',
 });
+
+/** "The day after March 9" names a date and no duration. */
+const DURATION_OR_ONE_DAY: Role = {
+  ...DURATION,
+  getDefault: (input) =>
+    input.get('start_date').status === 'assumed'
+      ? null
+      : { kind: 'number', value: '1', unit: 'day', unitId: 'day' },
+};
 
 /** Each unit as a number of days or months. */
 const CALENDAR_STEPS: Readonly<Record<string, [number, DateUnit] | undefined>> = {
@@ -185,13 +194,13 @@ export const DATE_INTENTS: Intent[] = [
   {
     id: 'date_add',
     title: 'A later date',
-    roles: [START_DATE, DURATION],
+    roles: [START_DATE, DURATION_OR_ONE_DAY],
     calculate: (input) => describeShiftedDate(input, listSteps(input), 1),
   },
   {
     id: 'date_subtract',
     title: 'An earlier date',
-    roles: [START_DATE, DURATION],
+    roles: [START_DATE, DURATION_OR_ONE_DAY],
     calculate: (input) => describeShiftedDate(input, listSteps(input), -1),
   },
   {

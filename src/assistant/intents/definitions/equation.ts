@@ -8,7 +8,7 @@ import {
   toRational,
 } from '../../../engine';
 import { runInTimeSlices } from '../../../math/computation';
-import type { EquationRoot } from '../../../math/equations/equationSolution';
+import type { EquationRoot, QuadraticMethod } from '../../../math/equations/equationSolution';
 import { parseFormula, type FormulaError } from '../../../math/equations/formula';
 import { solveLinearEquations } from '../../../math/equations/linearSystem';
 import { solveEquation } from '../../../math/equations/solveEquation';
@@ -21,6 +21,7 @@ import type { IntentInput } from '../intentInput';
 import { defineRole, makeOptional } from '../role';
 
 const EQUATIONS = defineRole('equation', 'Equation', 'equation', { isRepeatable: true });
+const FUNCTION = defineRole('equation', 'Function', 'equation');
 /** The left side of a function definition: `y=` or `f(x)=`. */
 const DEFINITION_PATTERN = /^\s*(?:y|[fgh]\*?\([a-z]\))\s*=/i;
 /** A value for an unknown: `x=-3`. */
@@ -28,6 +29,10 @@ const ASSIGNMENT_PATTERN = /^\s*([a-z])\s*=([^a-z]+)$/i;
 
 function listEquations(input: IntentInput): string[] {
   return input.list('equation').map(({ value }) => String(value));
+}
+
+function toEquation(source: string): string {
+  return source.includes('=') ? source : `${source}=0`;
 }
 
 function createFormulaError(error: FormulaError): AnswerError {
@@ -53,7 +58,7 @@ function createRoot(variableName: string, { real, imaginary }: EquationRoot): An
 }
 
 async function solveSingleEquation(input: IntentInput, source: string): Promise<Calculation> {
-  const equation = source.includes('=') ? source : `${source}=0`;
+  const equation = toEquation(source);
   const solution = await runInTimeSlices(solveEquation(equation, input.context));
   if (solution.status === 'invalid') throw createFormulaError(solution.error);
   if (solution.status === 'too_many_roots') {
@@ -104,6 +109,24 @@ function solveSystem(input: IntentInput, equations: string[]): Calculation {
   return { caption: 'Solution', results, tool: { toolId: 'equation-solver', inputs } };
 }
 
+async function readQuadratic(input: IntentInput): Promise<QuadraticMethod> {
+  const source = listEquations(input)[0].replace(DEFINITION_PATTERN, '');
+  const solution = await runInTimeSlices(solveEquation(toEquation(source), input.context));
+  if (solution.status === 'invalid') throw createFormulaError(solution.error);
+  if (solution.method.kind !== 'quadratic') throw new AnswerError('This is not a quadratic');
+  return solution.method;
+}
+
+async function calculateVertex(input: IntentInput): Promise<Calculation> {
+  const { a, center, squaredOffset } = await readQuadratic(input);
+  const height = a.multiply(squaredOffset).negate();
+  const results = [
+    { ...createNumber(center), prefix: 'x = ' },
+    { ...createNumber(height), prefix: 'y = ' },
+  ];
+  return { caption: 'Vertex', results };
+}
+
 function evaluateFunction(input: IntentInput): Calculation {
   const equations = listEquations(input);
   const definition = equations.find((equation) => !ASSIGNMENT_PATTERN.test(equation)) ?? '';
@@ -137,10 +160,20 @@ export const EQUATION_INTENTS: Intent[] = [
   {
     id: 'equation_roots',
     title: 'Roots of a function',
-    roles: [defineRole('equation', 'Function', 'equation')],
+    roles: [FUNCTION],
     calculate: (input) =>
       solveSingleEquation(input, listEquations(input)[0].replace(DEFINITION_PATTERN, '')),
   },
+  {
+    id: 'discriminant',
+    title: 'Discriminant',
+    roles: [FUNCTION],
+    calculate: async (input) => ({
+      caption: 'Discriminant',
+      results: [createNumber((await readQuadratic(input)).discriminant)],
+    }),
+  },
+  { id: 'vertex', title: 'Vertex of a parabola', roles: [FUNCTION], calculate: calculateVertex },
   {
     id: 'evaluate_function',
     title: 'Value of an expression',

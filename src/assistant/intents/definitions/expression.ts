@@ -96,6 +96,7 @@ export const EXPRESSION_INTENTS: Intent[] = [
   defineIntent('z_score', 'Z-score', 'Z-score', 'number'),
   defineIntent('probability', 'Probability', 'Probability', 'number'),
   defineIntent('unknown_number', 'Find the number', 'The number', 'number'),
+  defineIntent('slope', 'Slope', 'Slope', 'number'),
   defineIntent('proportion', 'Proportion', 'Missing value', 'number'),
   defineIntent('fraction_arithmetic', 'Fractions', 'Result', 'fraction'),
   defineIntent('angle', 'Angle', 'Angle', 'number', () => '°'),

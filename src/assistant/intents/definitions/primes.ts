@@ -1,6 +1,6 @@
-import { getExactRational } from '../../../engine';
+import { calculateGcd, getExactRational } from '../../../engine';
 import { runInTimeSlices } from '../../../math/computation';
-import { countDivisors, listDivisors } from '../../../math/number-theory/divisors';
+import { countDivisors, listDivisors, sumDivisors } from '../../../math/number-theory/divisors';
 import { factorize, type PrimeFactor } from '../../../math/number-theory/factorization';
 import {
   findNextPrime,
@@ -22,6 +22,9 @@ const MAX_PRIME_INDEX = 10_000;
 const MAX_INDEXED_PRIME = 104_729;
 
 const VALUE = defineRole('value', 'Number', 'number');
+const COUNT = defineRole('count', 'How many', 'number', {
+  getDefault: () => ({ kind: 'number', value: '10' }),
+});
 const RANGE_ROLES = [
   makeOptional(defineRole('lower_limit', 'From', 'number')),
   requireUnless(
@@ -78,6 +81,14 @@ function listPrimesInRange(input: IntentInput): number[] {
   return listPrimes(Number(limit)).filter((prime) => prime >= lowerLimit);
 }
 
+function getListLength(input: IntentInput): number {
+  const length = Number(input.getInteger('count'));
+  if (length < 1 || length > MAX_LISTED_COUNT) {
+    throw new AnswerError(`The list can have 1 to ${MAX_LISTED_COUNT} numbers`);
+  }
+  return length;
+}
+
 function defineCommonIntent(functionName: 'gcd' | 'lcm', title: string): Intent {
   return {
     id: functionName,
@@ -115,6 +126,9 @@ export const PRIME_INTENTS: Intent[] = [
   defineIntegerIntent('divisor_count', 'Number of factors', async (integer) =>
     describeIntegers('Factors', [countDivisors(await findFactors(integer))]),
   ),
+  defineIntegerIntent('divisor_sum', 'Sum of the factors', async (integer) =>
+    describeIntegers('Sum', [sumDivisors(await findFactors(integer))]),
+  ),
   defineIntegerIntent('next_prime', 'Next prime', (integer) =>
     describeIntegers('Next prime', [findNextPrime(integer)]),
   ),
@@ -146,6 +160,35 @@ export const PRIME_INTENTS: Intent[] = [
         throw new AnswerError('The position must be from 1 to 10,000');
       }
       return describeIntegers('Prime', [listPrimes(MAX_INDEXED_PRIME)[position - 1]]);
+    },
+  },
+  {
+    id: 'first_primes',
+    title: 'The first primes',
+    roles: [COUNT],
+    calculate: (input) =>
+      describeIntegers('Primes', listPrimes(MAX_INDEXED_PRIME).slice(0, getListLength(input))),
+  },
+  {
+    id: 'multiples',
+    title: 'Multiples',
+    roles: [VALUE, COUNT],
+    calculate: (input) => {
+      const value = input.getInteger('value');
+      const length = getListLength(input);
+      const multiples = Array.from({ length }, (_, index) => value * BigInt(index + 1));
+      return describeIntegers('Multiples', multiples);
+    },
+  },
+  {
+    id: 'coprime_check',
+    title: 'Are they coprime?',
+    roles: [{ ...VALUE, isRepeatable: true, minCount: 2 }],
+    calculate: (input) => {
+      const integers = input.list('value').map((quantity) => input.toInteger(quantity));
+      const divisor = integers.reduce((first, second) => calculateGcd(first, second));
+      const details = [{ label: 'GCD', value: createInteger(divisor) }];
+      return { ...createYesOrNo('Coprime', divisor === 1n), details };
     },
   },
   {
