@@ -48,6 +48,9 @@ export const states: ScreenState[] = [
     await fillMemoryAndAns(page);
     await tapButtons(page, ['Multiply', 'Parentheses', 'MR', 'Minus', '5']);
   }),
+  defineState('recent', async (page) => {
+    await tapKeys(page, '1450*12=84.5+18%=/3=7*');
+  }),
   defineState('error', (page) => pasteExpression(page, '48/(6-6)')),
   defineState('edit-menu', async (page) => {
     await tapKeys(page, '1250*12');
@@ -73,6 +76,12 @@ export const states: ScreenState[] = [
   defineState('steps', async (page) => {
     await pasteExpression(page, '120+3*(8-2)^2/4+10%');
     await tapButton(page, 'Steps');
+  }),
+  defineState('steps-explained', async (page) => {
+    await tapKeys(page, '20-4*3.75=');
+    await tapButtons(page, ['Steps', 'Explain']);
+    await page.getByText('Explanation').waitFor();
+    await page.getByRole('button', { name: 'Stop' }).waitFor({ state: 'detached' });
   }),
   defineState('steps-long-values', async (page) => {
     await pasteExpression(page, '(123456789.123/7-sqrt(3))^2*ln(2)');

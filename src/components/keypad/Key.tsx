@@ -146,6 +146,7 @@ export function Key({
             numberOfLines={1}
             adjustsFontSizeToFit
             selectable={false}
+            style={styles.label}
           >
             {label}
           </Text>
@@ -157,5 +158,7 @@ export function Key({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // adjustsFontSizeToFit does not scale a fixed line height.
+  label: { lineHeight: undefined },
   surface: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -8,9 +8,10 @@ import { ExactValueView, measureExactValue } from './ExactValueView';
 import { Numeral } from './Numeral';
 import { fitFontSize, measureText } from './textMetrics';
 
-const MIN_FONT_SIZE = 13;
-/** The exact value and the relation sign, relative to the decimal's font size. */
+const MIN_FONT_SIZE = 12;
+/** The exact value and the = or ≈ sign, relative to the decimal's font size. */
 const COMPANION_SCALE = 0.56;
+const SIGN_SCALE = 0.72;
 const MAX_COMPANION_FONT_SIZE = 34;
 const GAP_EM = 0.24;
 /** An exact value is left out when it would shrink the decimal below this size. */
@@ -32,7 +33,7 @@ function fitRow(props: DecimalRowProps, exact: ExactValue | null): number {
     emphasis === 'live' ? 'displaySmall' : 'displayLarge',
   );
   const hasSign = exact !== null || formatted.isRounded;
-  const signWidth = hasSign ? measureText('=', 'displayLarge') * COMPANION_SCALE + GAP_EM : 0;
+  const signWidth = hasSign ? measureText('=', 'displayLarge') * SIGN_SCALE + GAP_EM : 0;
   const exactWidth = exact ? measureExactValue(exact) * COMPANION_SCALE + GAP_EM : 0;
   const rowWidth = decimalWidth + signWidth + exactWidth;
   return fitFontSize(rowWidth, availableWidth, MIN_FONT_SIZE, maxFontSize);
@@ -47,13 +48,14 @@ export function DecimalRow(props: DecimalRowProps): ReactNode {
   const exact = hasRoomForExact ? props.exact : null;
   const fontSize = fitRow(props, exact);
   const companionSize = Math.min(fontSize * COMPANION_SCALE, MAX_COMPANION_FONT_SIZE);
+  const signSize = Math.min(fontSize * SIGN_SCALE, MAX_COMPANION_FONT_SIZE);
   const variant = isLive ? 'displaySmall' : 'displayLarge';
 
   return (
     <View style={[styles.row, { gap: GAP_EM * fontSize }]}>
       {exact && <ExactValueView exact={exact} fontSize={companionSize} color="accent" />}
       {(exact !== null || formatted.isRounded) && (
-        <Numeral size={companionSize} weight={400} color="textSecondary">
+        <Numeral size={signSize} weight={400} color="textSecondary">
           {formatted.isRounded ? '≈' : '='}
         </Numeral>
       )}
@@ -74,5 +76,6 @@ export function DecimalRow(props: DecimalRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
-  decimal: { flexShrink: 1 },
+  // The padding keeps commas clear of the underline.
+  decimal: { flexShrink: 1, paddingVertical: 2 },
 });

@@ -1,24 +1,36 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { getStepSource, type Step } from '../../engine';
+import { formatStep, getStepSource, type Step } from '../../engine';
 import { useFormatOptions } from '../../state/settings/useSettings';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Text } from '../controls';
 import { ExpressionText } from '../numbers/ExpressionText';
-import { ValueText } from '../numbers/ValueText';
+import { fitFontSize, getFontSize, measureText } from '../numbers/textMetrics';
+import { useContainerWidth } from '../numbers/useContainerWidth';
+import { useFontScale } from '../numbers/useFontScale';
+import { formatValueWithRelation } from '../numbers/valueText';
 import { ListGroup, ListRow } from '../structure';
 import { describeStep } from './describeStep';
 
 /** An expression can have 1,000 steps, which would take seconds to mount at once. */
 const PAGE_SIZE = 50;
+const MIN_FONT_SIZE = 12;
+/** A row's padding, its step number, and the gap after it. */
+const ROW_CHROME_WIDTH = 76;
 
 export function StepList({ steps }: { steps: readonly Step[] }): ReactNode {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [width, handleLayout] = useContainerWidth();
   return (
-    <ListGroup>
+    <ListGroup onLayout={handleLayout}>
       {steps.slice(0, visibleCount).map((step, index) => (
-        <StepRow key={index} step={step} stepNumber={index + 1} />
+        <StepRow
+          key={index}
+          step={step}
+          stepNumber={index + 1}
+          contentWidth={width - ROW_CHROME_WIDTH}
+        />
       ))}
       {steps.length > visibleCount && (
         <ListRow
@@ -33,9 +45,26 @@ export function StepList({ steps }: { steps: readonly Step[] }): ReactNode {
   );
 }
 
-function StepRow({ step, stepNumber }: { step: Step; stepNumber: number }): ReactNode {
+interface StepRowProps {
+  step: Step;
+  stepNumber: number;
+  contentWidth: number;
+}
+
+function StepRow({ step, stepNumber, contentWidth }: StepRowProps): ReactNode {
   const styles = useStyles();
   const options = useFormatOptions();
+  const fontScale = useFontScale('value');
+  const resultText = formatValueWithRelation(step.result, options);
+  // The text shrinks until no number has to break across lines.
+  const words = [...formatStep(step, options).split(' '), resultText];
+  const widestWord = Math.max(...words.map((word) => measureText(word, 'value')));
+  const size = fitFontSize(
+    widestWord * fontScale,
+    contentWidth,
+    MIN_FONT_SIZE,
+    getFontSize('value'),
+  );
   return (
     <View accessible style={styles.row}>
       <View style={styles.stepNumber}>
@@ -45,12 +74,14 @@ function StepRow({ step, stepNumber }: { step: Step; stepNumber: number }): Reac
       </View>
       <View style={styles.content}>
         <View style={styles.operation}>
-          <ExpressionText source={getStepSource(step)} variant="value" weight={400} />
+          <ExpressionText source={getStepSource(step)} variant="value" size={size} weight={400} />
           <Text variant="caption" color="textSecondary">
             {describeStep(step, options)}
           </Text>
         </View>
-        <ValueText value={step.result} weight={600} align="right" style={styles.result} />
+        <Text variant="value" size={size} weight={600} align="right" style={styles.result}>
+          {resultText}
+        </Text>
       </View>
     </View>
   );

@@ -1,63 +1,101 @@
-import type { ReactNode } from 'react';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatValue, type Step, type Value } from '../../engine';
-import { useFormatOptions } from '../../state/settings/useSettings';
+import { useFormatOptions, useSettings } from '../../state/settings/useSettings';
 import { spacing, useLayout } from '../../theme';
-import { Text } from '../controls';
+import { Chip, Text } from '../controls';
+import { Explanation } from '../explanation/Explanation';
 import { ExpressionText } from '../numbers/ExpressionText';
 import { FinalResult } from '../numbers/FinalResult';
 import { BottomSheet } from '../structure';
 import { StepList } from './StepList';
 
-interface StepsSheetProps {
-  isOpen: boolean;
-  onClose: () => void;
+interface StepsProps {
   /** Engine source text. */
   source: string;
   steps: Step[];
+}
+
+interface StepsSheetProps extends StepsProps {
   value: Value;
+  isOpen: boolean;
+  onClose: () => void;
 }
 
 export function StepsSheet({ isOpen, onClose, source, steps, value }: StepsSheetProps): ReactNode {
-  const options = useFormatOptions();
-  const { isCompact } = useLayout();
-  const result = (
-    <View style={styles.resultRow}>
-      <Text variant="headline">Result</Text>
-      <FinalResult
-        formatted={formatValue(value, options)}
-        size={isCompact ? 30 : 42}
-        isSingleLine
-        style={styles.result}
-      />
-    </View>
-  );
-
   return (
-    <BottomSheet title="Steps" isOpen={isOpen} onClose={onClose} footer={result}>
-      <ExpressionText
-        source={source}
-        variant="value"
-        size={17}
-        weight={400}
-        color="textSecondary"
-        hasAccentOperators={false}
-        style={styles.expression}
-      />
-      <StepList steps={steps} />
+    <BottomSheet
+      title="Steps"
+      isOpen={isOpen}
+      onClose={onClose}
+      footer={<ResultRow value={value} />}
+    >
+      <StepsContent source={source} steps={steps} />
     </BottomSheet>
   );
 }
 
+function StepsContent({ source, steps }: StepsProps): ReactNode {
+  const formatOptions = useFormatOptions();
+  const isAssistantEnabled = useSettings((settings) => settings.aiEnabled);
+  const [isExplaining, setIsExplaining] = useState(false);
+  return (
+    <>
+      <View style={styles.expressionRow}>
+        <ExpressionText
+          source={source}
+          size={17}
+          color="textSecondary"
+          hasAccentOperators={false}
+          style={styles.fill}
+        />
+        {isAssistantEnabled && !isExplaining && (
+          <Chip
+            label="Explain"
+            icon={MessageCircle}
+            background="surfaceRaised"
+            onPress={() => setIsExplaining(true)}
+          />
+        )}
+      </View>
+      {isExplaining && <Explanation topic={{ kind: 'calculation', steps, formatOptions }} />}
+      <StepList steps={steps} />
+    </>
+  );
+}
+
+function ResultRow({ value }: { value: Value }): ReactNode {
+  const formatted = formatValue(value, useFormatOptions());
+  const { isCompact } = useLayout();
+  return (
+    <View style={styles.resultRow}>
+      <Text variant="headline">Result</Text>
+      <FinalResult
+        formatted={formatted}
+        size={isCompact ? 30 : 42}
+        isSingleLine
+        style={styles.fill}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  expression: { paddingHorizontal: spacing.xs },
+  fill: { flex: 1 },
+  expressionRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.xs,
+    paddingTop: spacing.xs,
+  },
   resultRow: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
   },
-  result: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { useDebouncedValue } from '../../state/useDebouncedValue';
 import { useVariableActions } from '../../state/variables/useVariables';
 import { spacing } from '../../theme';
 import { Button, ButtonRow, Text, TextField } from '../controls';
-import { formatValueWithRelation } from '../numbers/ValueText';
+import { formatEquationResult } from '../numbers/valueText';
 import { BottomSheet, ConfirmDialog, ListGroup, showToast } from '../structure';
 import { useVariableForm, type VariableDraft } from './useVariableForm';
 
@@ -87,7 +87,7 @@ export function VariableEditor({ draft, isOpen, onClose }: VariableEditorProps):
         <TextField
           ref={valueInputRef}
           label="Value"
-          caption={form.value && isCalculated ? formatValueWithRelation(form.value, options) : ''}
+          caption={form.value && isCalculated ? formatEquationResult(form.value, options) : ''}
           keyboardType="numbers-and-punctuation"
           returnKeyType="done"
           value={form.valueText}

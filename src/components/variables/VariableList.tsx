@@ -8,7 +8,7 @@ import { useFormatOptions } from '../../state/settings/useSettings';
 import { sizes, spacing } from '../../theme';
 import { IconButton, PressedOverlay, Text } from '../controls';
 import { useFontScale } from '../numbers/useFontScale';
-import { formatValueWithRelation } from '../numbers/ValueText';
+import { formatValueWithRelation } from '../numbers/valueText';
 import { VariableToken } from '../numbers/VariableToken';
 import { ListGroup } from '../structure';
 

@@ -6,7 +6,7 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Badge, Button, IconButton } from '../../components/controls';
-import { formatValueWithRelation } from '../../components/numbers/ValueText';
+import { formatValueWithRelation } from '../../components/numbers/valueText';
 import { deserializeValue } from '../../engine';
 import { useEditor, useEditorActions } from '../../state/editor/EditorProvider';
 import { useMemory } from '../../state/memory/useMemory';

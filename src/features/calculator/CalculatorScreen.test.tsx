@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { createTestDatabase } from '../../../test/createTestDatabase';
 import { advanceTime, pressButton, pressKeys, renderApp } from '../../../test/renderApp';
 import { Key } from '../../components/keypad/Key';
+import { saveSettingValue } from '../../db/settingsRepository';
 
 function getExpression(text: string) {
   return screen.getByRole('button', { name: `Expression: ${text}` });
@@ -18,9 +20,15 @@ function findResult(description: string) {
 
 function selectSavedEntries(services) {
   return services.database.db
-    .selectFrom('history_entry')
+    .selectFrom('history_entries')
     .select(['input', 'result_text'])
     .execute();
+}
+
+async function renderWithSetting(key: string, value: unknown) {
+  const database = await createTestDatabase();
+  await saveSettingValue(database.db, key, value);
+  return renderApp({ services: { database } });
 }
 
 async function pasteText({ user, services }, text: string) {
@@ -127,6 +135,14 @@ describe('Equals', () => {
     expect(services.haptics.playFeedback).toHaveBeenLastCalledWith(expected);
   });
 
+  it('records the value of Ans that the entry was computed with', async () => {
+    const { user, services } = await renderApp();
+    await pressKeys(user, '2*3=+1=');
+    const entries = await services.database.db.selectFrom('history_entries').selectAll().execute();
+    const entry = entries.find(({ input }) => input === 'Ans+1');
+    expect(JSON.parse(entry.payload_json).context).toMatchObject({ ans: '6', angleUnit: 'deg' });
+  });
+
   it('continues from the exact Ans', async () => {
     const { user } = await renderApp();
     await pressKeys(user, '1/3=*3=');
@@ -229,5 +245,49 @@ describe('sheets', () => {
     for (const text of ['3 × 4', '2 + 12', 'Add 50% of 14']) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }
+  });
+
+  it('explains the steps through the assistant', async () => {
+    const { user } = await renderApp();
+    await pressKeys(user, '20-4*3=');
+    await pressButton(user, 'Steps');
+    await pressButton(user, 'Explain');
+    expect(await screen.findByText(/Multiply first, then subtract/)).toBeOnTheScreen();
+  });
+
+  it('offers no Explain when the assistant is off', async () => {
+    const { user } = await renderWithSetting('aiEnabled', false);
+    await pressKeys(user, '2+3=');
+    await pressButton(user, 'Steps');
+    await screen.findByText('Add');
+    expect(screen.queryByRole('button', { name: 'Explain' })).toBeNull();
+  });
+});
+
+it('inserts a recent result on a tablet', async () => {
+  const { user } = await renderApp({ window: { width: 820, height: 1180 } });
+  await pressKeys(user, '6*7=2*');
+  await pressButton(user, '6 × 7 = 42');
+  expect(await findLiveResult('84')).toBeOnTheScreen();
+});
+
+describe('settings', () => {
+  it('hides the live result when live answers are off', async () => {
+    const { user } = await renderWithSetting('liveAnswers', false);
+    await pressKeys(user, '2+3');
+    await advanceTime(200);
+    expect(screen.queryByTestId('live-result')).toBeNull();
+  });
+
+  it('hides the fraction when fractions are off', async () => {
+    const { user } = await renderWithSetting('fractions', false);
+    await pressKeys(user, '1/2=');
+    expect(await findResult('0.5')).toBeOnTheScreen();
+  });
+
+  it('types a decimal comma with period grouping', async () => {
+    const { user } = await renderWithSetting('thousandsSep', 'period');
+    await pressKeys(user, '1234.5');
+    expect(getExpression('1.234,5')).toBeOnTheScreen();
   });
 });

@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { InputPanel } from '../../components/structure';
 import { createThemedStyles, spacing, useLayout } from '../../theme';
-import { useCalculatorLayout } from './calculatorLayout';
+import { type KeypadProps, useCalculatorLayout } from './calculatorLayout';
 import { DisplayPanel } from './DisplayPanel';
 import { PortraitKeypad } from './keypad/PortraitKeypad';
 import { WideKeypad } from './keypad/WideKeypad';
+import { FunctionListSheet } from './sheets/FunctionListSheet';
 
 interface CalculatorScreenProps {
   /** The Calc and Ask switch, or null when the assistant is off. */
@@ -19,40 +20,44 @@ export function CalculatorScreen({ modeSwitch }: CalculatorScreenProps): ReactNo
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const layout = useCalculatorLayout();
-  // In portrait the tab bar takes the bottom inset.
-  const bottomInset = useLayout().isLandscape ? insets.bottom : 0;
-  const displayPanel = <DisplayPanel controls={layout.controls} modeSwitch={modeSwitch} />;
+  const [isFunctionListOpen, setIsFunctionListOpen] = useState(false);
+  const openFunctionList = useCallback(() => setIsFunctionListOpen(true), []);
 
-  if (layout.controls === 'side') {
-    const landscapeInsets = {
-      paddingTop: insets.top,
-      paddingRight: Math.max(insets.right, spacing.sm),
-      paddingBottom: Math.max(insets.bottom, spacing.sm),
-    };
-    return (
-      <View style={[styles.landscapeScreen, landscapeInsets]}>
-        {displayPanel}
-        <WideKeypad layout={layout} />
-      </View>
-    );
-  }
+  const landscapeInsets = {
+    paddingTop: insets.top,
+    paddingRight: Math.max(insets.right, spacing.sm),
+    paddingBottom: Math.max(insets.bottom, spacing.sm),
+  };
+  const screenStyle =
+    layout.controls === 'side'
+      ? [styles.landscapeScreen, landscapeInsets]
+      : [styles.screen, { paddingTop: insets.top + spacing.xs }];
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top + spacing.xs }]}>
-      {displayPanel}
-      {layout.keypad === 'wide' ? (
-        <InputPanel style={[styles.tabletPanel, { paddingBottom: spacing.lg + bottomInset }]}>
-          <WideKeypad layout={layout} />
-        </InputPanel>
-      ) : (
-        <PortraitKeypad layout={layout} />
-      )}
+    <View style={screenStyle}>
+      <DisplayPanel controls={layout.controls} modeSwitch={modeSwitch} />
+      <Keypad layout={layout} onOpenFunctionList={openFunctionList} />
+      <FunctionListSheet isOpen={isFunctionListOpen} onClose={() => setIsFunctionListOpen(false)} />
     </View>
+  );
+}
+
+function Keypad(props: KeypadProps): ReactNode {
+  const { isTablet, isLandscape } = useLayout();
+  const insets = useSafeAreaInsets();
+  if (props.layout.keypad !== 'wide') return <PortraitKeypad {...props} />;
+  if (!isTablet) return <WideKeypad {...props} />;
+
+  // In portrait the tab bar takes the bottom inset.
+  const paddingBottom = spacing.lg + (isLandscape ? insets.bottom : 0);
+  return (
+    <InputPanel style={{ padding: spacing.lg, paddingBottom }}>
+      <WideKeypad {...props} />
+    </InputPanel>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surfaceDisplay },
   landscapeScreen: { flex: 1, gap: spacing.sm, backgroundColor: colors.surfaceBase },
-  tabletPanel: { padding: spacing.lg },
 }));

@@ -9,7 +9,7 @@ export const COMPACT_KEY_GAP = 6;
 
 const SMALL_SCREEN_KEY_GAP = 5;
 const MAX_PHONE_KEY_HEIGHT = 68;
-const MAX_TABLET_KEY_HEIGHT = 84;
+const MAX_TABLET_KEY_HEIGHT = 74;
 /** A key's share of the screen's height: 61 points on a 390 × 844 phone. */
 const KEY_HEIGHT_FRACTION = 0.086;
 /** Below this height, three scientific rows above the digits leave no room for the expression. */
@@ -25,6 +25,11 @@ export interface CalculatorLayout {
   keyHeight: number;
   keyGap: number;
   hasCompactKeys: boolean;
+}
+
+export interface KeypadProps {
+  layout: CalculatorLayout;
+  onOpenFunctionList: () => void;
 }
 
 export function getGridHeight(rowCount: number, keyHeight: number, keyGap: number): number {

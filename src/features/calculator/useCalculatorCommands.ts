@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { showToast } from '../../components/structure';
-import { serializeValue } from '../../engine';
+import { serializeValue, tokenizeExpression } from '../../engine';
 import { useEditorStore } from '../../state/editor/EditorProvider';
 import type { Calculation } from '../../state/editor/editorStore';
 import { isPlainNumber } from '../../state/editor/editorToken';
@@ -28,7 +28,8 @@ export function useCalculatorCommands(): CalculatorCommands {
 
   return useMemo(() => {
     function saveCalculation({ source, value, context }: Calculation): void {
-      const usedVariables = Object.entries(variables).filter(([name]) => source.includes(name));
+      const usedNames = tokenizeExpression(source).map((token) => token.text);
+      const usedVariables = Object.entries(variables).filter(([name]) => usedNames.includes(name));
       void saveHistoryEntry({
         kind: 'calc',
         input: source,

@@ -19,7 +19,8 @@ import type { DisplayMetrics } from './displayMetrics';
 const GROW_DURATION_MS = 240;
 /** The result grows from about the size of the live result. */
 const INITIAL_SCALE = 0.5;
-const MIN_CAPTION_SIZE = 15;
+const MIN_CAPTION_SIZE = 14;
+const MAX_CAPTION_RATIO = 0.7;
 
 interface CalculationViewProps {
   calculation: Calculation;
@@ -48,7 +49,10 @@ export function CalculationView(props: CalculationViewProps): ReactNode {
 
   const expressionText = formatExpression(calculation.source, options);
   const expressionWidth = measureText(expressionText, 'displaySmall');
-  const captionSize = fitFontSize(expressionWidth, width, MIN_CAPTION_SIZE, metrics.captionSize);
+  // The caption stays smaller than a long result that has shrunk to fit.
+  const resultWidth = measureText(formatted.text, 'displayLarge');
+  const captionWidth = Math.max(expressionWidth, resultWidth / MAX_CAPTION_RATIO);
+  const captionSize = fitFontSize(captionWidth, width, MIN_CAPTION_SIZE, metrics.captionSize);
 
   return (
     <>
@@ -58,7 +62,7 @@ export function CalculationView(props: CalculationViewProps): ReactNode {
         hitSlop={{ top: spacing.xxl }}
         onPress={reopenExpression}
         onLongPress={onOpenMenu}
-        style={({ pressed }) => [metrics.isTall && styles.spaced, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.spaced, pressed && styles.pressed]}
       >
         <ExpressionText
           source={calculation.source}

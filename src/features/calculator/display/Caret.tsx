@@ -13,6 +13,7 @@ const BLINK_INTERVAL_MS = 530;
 const FADE_DURATION_MS = 120;
 /** The caret then stays visible, so an idle calculator draws no frames. */
 const BLINK_DURATION_MS = 10_000;
+const DIMMED_OPACITY = 0.25;
 const CARET_WIDTH = 2.5;
 
 interface CaretProps {
@@ -34,7 +35,7 @@ export function Caret({ height, isAtEnd }: CaretProps): ReactNode {
     const timer = setInterval(() => {
       tickCount += 1;
       const isVisible = tickCount % 2 === 0;
-      opacity.set(withTiming(isVisible ? 1 : 0, { duration: FADE_DURATION_MS }));
+      opacity.set(withTiming(isVisible ? 1 : DIMMED_OPACITY, { duration: FADE_DURATION_MS }));
       if (isVisible && tickCount * BLINK_INTERVAL_MS > BLINK_DURATION_MS) clearInterval(timer);
     }, BLINK_INTERVAL_MS);
     return () => clearInterval(timer);

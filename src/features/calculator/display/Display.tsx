@@ -1,9 +1,9 @@
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, Pressable, StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/controls';
 import { useFontScale } from '../../../components/numbers/useFontScale';
-import { formatValueWithRelation } from '../../../components/numbers/ValueText';
+import { formatEquationResult } from '../../../components/numbers/valueText';
 import { deserializeValue, type EvaluationResult } from '../../../engine';
 import { useEditor, useEditorStore } from '../../../state/editor/EditorProvider';
 import type { EditorState } from '../../../state/editor/editorStore';
@@ -14,11 +14,12 @@ import { CalculationView } from './CalculationView';
 import { getDisplayMetrics } from './displayMetrics';
 import { DraftView } from './DraftView';
 import { EditMenu } from './EditMenu';
+import { RecentCalculations } from './RecentCalculations';
 import { useClipboardCommands } from './useClipboardCommands';
 
 /** Used for the one frame before the display is measured. */
 const ESTIMATED_HEIGHT = 180;
-const ANS_CAPTION_HEIGHT = 24;
+const ANS_CAPTION_HEIGHT = 26;
 
 interface DisplayProps {
   liveEvaluation: EvaluationResult | null;
@@ -51,6 +52,11 @@ export function Display({ liveEvaluation, onOpenResult }: DisplayProps): ReactNo
   const closeMenu = useCallback(() => setIsMenuOpen(false), []);
   useEffect(() => state.subscribe(closeMenu), [state, closeMenu]);
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // An inactive tab can report an empty layout.
+    if (layout.width > 0 && layout.height > 0) setSize(layout);
+  }
+
   function openMenu(): void {
     playHaptic('lightImpact');
     setIsMenuOpen(true);
@@ -58,7 +64,7 @@ export function Display({ liveEvaluation, onOpenResult }: DisplayProps): ReactNo
 
   const viewProps = { width, metrics, onOpenResult, onOpenMenu: openMenu };
   return (
-    <View onLayout={(event) => setSize(event.nativeEvent.layout)} style={styles.display}>
+    <View onLayout={handleLayout} style={styles.display}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -66,6 +72,7 @@ export function Display({ liveEvaluation, onOpenResult }: DisplayProps): ReactNo
         onLongPress={openMenu}
         style={styles.spacer}
       >
+        {isTablet && <RecentCalculations maxHeight={height - contentHeight - ANS_CAPTION_HEIGHT} />}
         {usedAns !== null && height - contentHeight >= ANS_CAPTION_HEIGHT && (
           <Text
             variant="label"
@@ -73,8 +80,9 @@ export function Display({ liveEvaluation, onOpenResult }: DisplayProps): ReactNo
             color="textSecondary"
             align="right"
             maxFontSizeMultiplier={MAX_DISPLAY_SCALE}
+            style={styles.ansCaption}
           >
-            {formatAnsCaption(formatValueWithRelation(deserializeValue(usedAns), options))}
+            Ans {formatEquationResult(deserializeValue(usedAns), options)}
           </Text>
         )}
       </Pressable>
@@ -97,11 +105,8 @@ export function Display({ liveEvaluation, onOpenResult }: DisplayProps): ReactNo
   );
 }
 
-function formatAnsCaption(valueText: string): string {
-  return valueText.startsWith('≈') ? `Ans ${valueText}` : `Ans = ${valueText}`;
-}
-
 const styles = StyleSheet.create({
   display: { flex: 1, justifyContent: 'flex-end' },
+  ansCaption: { marginBottom: spacing.xs },
   spacer: { flex: 1, justifyContent: 'flex-end' },
 });

@@ -10,14 +10,18 @@ import { closeGroups, toSource } from '../../../state/editor/editorToken';
 import { useFormatOptions } from '../../../state/settings/useSettings';
 import { spacing } from '../../../theme';
 import { Caret } from './Caret';
-import { findNearestBoundary, layOutExpression } from './expressionLayout';
+import {
+  findNearestBoundary,
+  layOutExpression,
+  LINE_HEIGHT,
+  WRAPPED_LINE_HEIGHT,
+} from './expressionLayout';
 import { SegmentView } from './SegmentView';
 import type { ClipboardCommands } from './useClipboardCommands';
 
-const MAX_VISIBLE_LINE_COUNT = 2;
-/** In em. */
-const LINE_HEIGHT = 1.2;
-const WRAPPED_LINE_HEIGHT = 1.36;
+/** Part of a third line shows that the expression continues. */
+const MAX_VISIBLE_LINE_COUNT = 2.5;
+
 /** Room for the caret beyond the right margin, inside the scroll view's clip. */
 const CARET_GUTTER = spacing.sm;
 
@@ -55,17 +59,19 @@ export function ExpressionField(props: ExpressionFieldProps): ReactNode {
   );
   const { fontSize, lines } = layOutExpression(segments, width, minFontSize, maxFontSize);
   const lineHeight = Math.ceil(fontSize * (lines.length > 1 ? WRAPPED_LINE_HEIGHT : LINE_HEIGHT));
-  const visibleLineCount =
-    maxHeight >= MAX_VISIBLE_LINE_COUNT * lineHeight ? MAX_VISIBLE_LINE_COUNT : 1;
+  const viewportHeight = Math.max(
+    lineHeight,
+    Math.min(maxHeight, MAX_VISIBLE_LINE_COUNT * lineHeight),
+  );
 
   const caretOffset = getCaretOffset(draft);
   const caretBoundary = segments.filter((segment) => segment.sourceEnd <= caretOffset).length;
   const caretLineIndex = lines.findIndex((line) => caretBoundary <= line.endIndex);
 
   const scrollToCaret = useCallback(() => {
-    const firstLineIndex = Math.max(0, caretLineIndex - visibleLineCount + 1);
-    scrollViewRef.current?.scrollTo({ y: firstLineIndex * lineHeight, animated: false });
-  }, [caretLineIndex, visibleLineCount, lineHeight]);
+    const y = Math.max(0, (caretLineIndex + 1) * lineHeight - viewportHeight);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  }, [caretLineIndex, viewportHeight, lineHeight]);
   useEffect(scrollToCaret, [scrollToCaret, tokens]);
 
   const handleMeasure = useCallback((index: number, segmentWidth: number) => {
@@ -120,9 +126,9 @@ export function ExpressionField(props: ExpressionFieldProps): ReactNode {
   return (
     <ScrollView
       ref={scrollViewRef}
-      scrollEnabled={lines.length > visibleLineCount}
+      scrollEnabled={lines.length * lineHeight > viewportHeight}
       onContentSizeChange={scrollToCaret}
-      style={[styles.scrollView, { maxHeight: visibleLineCount * lineHeight }]}
+      style={[styles.scrollView, { maxHeight: viewportHeight }]}
     >
       <Pressable
         testID="expression"
@@ -136,12 +142,12 @@ export function ExpressionField(props: ExpressionFieldProps): ReactNode {
         style={styles.content}
       >
         {lines.map((_, lineIndex) => (
-          <View key={lineIndex} style={[styles.line, { height: lineHeight }]}>
+          <View key={lineIndex} aria-hidden style={[styles.line, { height: lineHeight }]}>
             {renderLine(lineIndex)}
           </View>
         ))}
         {lines.length === 0 && (
-          <View style={[styles.line, { height: lineHeight }]}>
+          <View aria-hidden style={[styles.line, { height: lineHeight }]}>
             <Numeral variant="expression" size={fontSize} color="textSecondary">
               0
             </Numeral>

@@ -3,8 +3,11 @@ import { fitFontSize, measureText } from '../../../components/numbers/textMetric
 import { measureVariableToken } from '../../../components/numbers/VariableToken';
 
 /** In em: the space on each side of a binary operator, and around a variable or a value. */
-const OPERATOR_PADDING = 0.2;
+const OPERATOR_PADDING = 0.17;
 const TOKEN_PADDING = 0.05;
+/** In em. Wrapped lines are further apart, so that variable tokens do not touch. */
+export const LINE_HEIGHT = 1.2;
+export const WRAPPED_LINE_HEIGHT = 1.36;
 /** The font size of a variable or a value, relative to the expression's. */
 export const TOKEN_FONT_SCALE = 0.72;
 
@@ -67,8 +70,11 @@ export function layOutExpression(
   minFontSize: number,
   maxFontSize: number,
 ): ExpressionLayout {
-  const widthEm = segments.reduce((sum, segment) => sum + measureSegment(segment), 0);
-  const fontSize = fitFontSize(widthEm, availableWidth, minFontSize, maxFontSize);
+  const widths = segments.map(measureSegment);
+  const widthEm = widths.reduce((sum, width) => sum + width, 0);
+  // A recalled value cannot wrap, so a very long one lowers the minimum.
+  const wrappingSize = Math.min(minFontSize, availableWidth / Math.max(0, ...widths));
+  const fontSize = fitFontSize(widthEm, availableWidth, wrappingSize, maxFontSize);
   return { fontSize, lines: breakLines(segments, availableWidth / fontSize) };
 }
 

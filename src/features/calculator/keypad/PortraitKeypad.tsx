@@ -7,7 +7,7 @@ import { InputPanel, useBackHandler } from '../../../components/structure';
 import { sizes, spacing, useLayout } from '../../../theme';
 import {
   BASIC_ROW_COUNT,
-  type CalculatorLayout,
+  type KeypadProps,
   COMPACT_KEY_GAP,
   COMPACT_KEY_HEIGHT,
   getGridHeight,
@@ -26,14 +26,13 @@ const SCIENTIFIC_HEIGHT = getGridHeight(
 );
 const COMPACT_BASIC_HEIGHT = getGridHeight(BASIC_ROW_COUNT, COMPACT_KEY_HEIGHT, COMPACT_KEY_GAP);
 
-interface KeysProps {
-  layout: CalculatorLayout;
+interface KeysProps extends KeypadProps {
   isOpen: boolean;
   progress: SharedValue<number>;
 }
 
 /** The keypad of an upright phone, with a scientific panel that swipes up. */
-export function PortraitKeypad({ layout }: { layout: CalculatorLayout }): ReactNode {
+export function PortraitKeypad(props: KeypadProps): ReactNode {
   const { isCompact } = useLayout();
   const { isOpen, setIsOpen, progress, dragGesture } = useScientificPanel();
   const closePanel = useCallback(() => setIsOpen(false), [setIsOpen]);
@@ -44,15 +43,10 @@ export function PortraitKeypad({ layout }: { layout: CalculatorLayout }): ReactN
       <View collapsable={false}>
         <InputPanel style={isCompact ? styles.compactPanel : styles.panel}>
           <PanelHandle isOpen={isOpen} onPress={() => setIsOpen(!isOpen)} />
-          {layout.keypad === 'stacked' ? (
-            <StackedKeys layout={layout} isOpen={isOpen} progress={progress} />
+          {props.layout.keypad === 'stacked' ? (
+            <StackedKeys {...props} isOpen={isOpen} progress={progress} />
           ) : (
-            <ReplacingKeys
-              layout={layout}
-              isOpen={isOpen}
-              progress={progress}
-              onInsert={closePanel}
-            />
+            <ReplacingKeys {...props} isOpen={isOpen} progress={progress} onKeyUsed={closePanel} />
           )}
         </InputPanel>
       </View>
@@ -61,7 +55,7 @@ export function PortraitKeypad({ layout }: { layout: CalculatorLayout }): ReactN
 }
 
 /** Three scientific rows unfold above the digits, which shrink to make room. */
-function StackedKeys({ layout, isOpen, progress }: KeysProps): ReactNode {
+function StackedKeys({ layout, isOpen, progress, onOpenFunctionList }: KeysProps): ReactNode {
   const basicHeight = getGridHeight(BASIC_ROW_COUNT, layout.keyHeight, layout.keyGap);
   const scientificStyle = useAnimatedStyle(() => ({
     height: SCIENTIFIC_HEIGHT * progress.get(),
@@ -75,7 +69,12 @@ function StackedKeys({ layout, isOpen, progress }: KeysProps): ReactNode {
     <>
       <Animated.View aria-hidden={!isOpen} style={[styles.clipped, scientificStyle]}>
         <View style={styles.stackedScientific}>
-          <ScientificKeys rowCount={STACKED_SCIENTIFIC_ROW_COUNT} gap={COMPACT_KEY_GAP} isCompact />
+          <ScientificKeys
+            rowCount={STACKED_SCIENTIFIC_ROW_COUNT}
+            gap={COMPACT_KEY_GAP}
+            isCompact
+            onOpenFunctionList={onOpenFunctionList}
+          />
         </View>
       </Animated.View>
       <MemoryKeys style={styles.memoryRow} />
@@ -87,8 +86,8 @@ function StackedKeys({ layout, isOpen, progress }: KeysProps): ReactNode {
 }
 
 /** All five scientific rows slide up in place of the digits, until one of their keys is pressed. */
-function ReplacingKeys(props: KeysProps & { onInsert: () => void }): ReactNode {
-  const { layout, isOpen, progress, onInsert } = props;
+function ReplacingKeys(props: KeysProps & { onKeyUsed: () => void }): ReactNode {
+  const { layout, isOpen, progress, onKeyUsed, onOpenFunctionList } = props;
   const { keyHeight, keyGap, hasCompactKeys } = layout;
   const height = getGridHeight(BASIC_ROW_COUNT, keyHeight, keyGap);
   const slideStyle = useAnimatedStyle(() => ({
@@ -108,7 +107,8 @@ function ReplacingKeys(props: KeysProps & { onInsert: () => void }): ReactNode {
               rowCount={BASIC_ROW_COUNT}
               gap={keyGap}
               isCompact={hasCompactKeys}
-              onInsert={onInsert}
+              onKeyUsed={onKeyUsed}
+              onOpenFunctionList={onOpenFunctionList}
             />
           </View>
         </Animated.View>

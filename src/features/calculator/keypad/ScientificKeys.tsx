@@ -7,7 +7,6 @@ import { fitFontSize, measureText } from '../../../components/numbers/textMetric
 import { useContainerWidth } from '../../../components/numbers/useContainerWidth';
 import { useEditorActions } from '../../../state/editor/EditorProvider';
 import { useFormatOptions } from '../../../state/settings/useSettings';
-import { FunctionListSheet } from '../sheets/FunctionListSheet';
 import {
   PRIMARY_KEY_ROWS,
   type ScientificKeyDefinition,
@@ -16,40 +15,51 @@ import {
 
 const COLUMN_COUNT = 6;
 const MIN_LABEL_SIZE = 11;
+/** Of the key's width. At this size nearly every label fits, so the labels look uniform. */
+const MAX_LABEL_SIZE_FRACTION = 0.3;
 
 interface ScientificKeysProps {
   rowCount: number;
   gap: number;
   isCompact: boolean;
-  /** Called after a key has added something to the expression. */
-  onInsert?: () => void;
+  /** Called after any key but 2nd. */
+  onKeyUsed?: () => void;
+  onOpenFunctionList: () => void;
 }
 
 export const ScientificKeys = memo(function ScientificKeys({
   rowCount,
   gap,
   isCompact,
-  onInsert,
+  onKeyUsed,
+  onOpenFunctionList,
 }: ScientificKeysProps): ReactNode {
   const { insertInput } = useEditorActions();
   const { decimalSeparator } = useFormatOptions();
   const [width, handleLayout] = useContainerWidth();
   const [isSecondLayer, setIsSecondLayer] = useState(false);
-  const [isListOpen, setIsListOpen] = useState(false);
   const [firstRow, ...otherRows] = isSecondLayer ? SECONDARY_KEY_ROWS : PRIMARY_KEY_ROWS;
   const keyWidth = (width - (COLUMN_COUNT - 1) * gap) / COLUMN_COUNT;
-  const maxLabelSize = isCompact ? 16 : 18;
+  const maxLabelSize = Math.min(
+    isCompact ? 16 : 18,
+    Math.round(keyWidth * MAX_LABEL_SIZE_FRACTION),
+  );
 
   function insert(input: ScientificKeyDefinition['input']): void {
     insertInput(input);
     setIsSecondLayer(false);
-    setIsListOpen(false);
-    onInsert?.();
+    onKeyUsed?.();
+  }
+
+  function openFunctionList(): void {
+    onOpenFunctionList();
+    setIsSecondLayer(false);
+    onKeyUsed?.();
   }
 
   function getLabelProps(label: string): { label: string; labelSize: number; isCompact: boolean } {
     const labelWidth = measureText(label, 'keyLabel');
-    const labelSize = fitFontSize(labelWidth, keyWidth - gap, MIN_LABEL_SIZE, maxLabelSize);
+    const labelSize = fitFontSize(labelWidth, keyWidth - 2, MIN_LABEL_SIZE, maxLabelSize);
     return { label, labelSize, isCompact };
   }
 
@@ -67,34 +77,27 @@ export const ScientificKeys = memo(function ScientificKeys({
   }
 
   return (
-    <View onLayout={handleLayout} style={{ flex: 1 }}>
-      <View style={{ flex: 1, gap }}>
-        <KeyRow gap={gap}>
-          <Key
-            {...getLabelProps('2nd')}
-            variant={isSecondLayer ? 'primary' : 'function'}
-            isSelected={isSecondLayer}
-            onPress={() => setIsSecondLayer(!isSecondLayer)}
-          />
-          {firstRow.map(renderKey)}
-          <Key
-            {...getLabelProps('All')}
-            accessibleName="All functions"
-            variant="operator"
-            onPress={() => setIsListOpen(true)}
-          />
+    <View onLayout={handleLayout} style={{ flex: 1, gap }}>
+      <KeyRow gap={gap}>
+        <Key
+          {...getLabelProps('2nd')}
+          variant={isSecondLayer ? 'primary' : 'function'}
+          isSelected={isSecondLayer}
+          onPress={() => setIsSecondLayer(!isSecondLayer)}
+        />
+        {firstRow.map(renderKey)}
+        <Key
+          {...getLabelProps('All')}
+          accessibleName="All functions"
+          variant="operator"
+          onPress={openFunctionList}
+        />
+      </KeyRow>
+      {otherRows.slice(0, rowCount - 1).map((row, rowIndex) => (
+        <KeyRow key={rowIndex} gap={gap}>
+          {row.map(renderKey)}
         </KeyRow>
-        {otherRows.slice(0, rowCount - 1).map((row, rowIndex) => (
-          <KeyRow key={rowIndex} gap={gap}>
-            {row.map(renderKey)}
-          </KeyRow>
-        ))}
-      </View>
-      <FunctionListSheet
-        isOpen={isListOpen}
-        onClose={() => setIsListOpen(false)}
-        onSelect={insert}
-      />
+      ))}
     </View>
   );
 });

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, Chip, Icon, SearchField, Text } from '../../../components/controls';
+import { formatEquationResult } from '../../../components/numbers/valueText';
 import {
   BottomSheet,
   EmptyState,
@@ -10,8 +11,9 @@ import {
   ListRow,
   SectionHeader,
 } from '../../../components/structure';
-import { evaluateLive, formatExpression, formatValue } from '../../../engine';
+import { evaluateLive, formatExpression } from '../../../engine';
 import type { EditorInput } from '../../../state/editor/editorInput';
+import { useEditorActions } from '../../../state/editor/EditorProvider';
 import { useFormatOptions, useSettings } from '../../../state/settings/useSettings';
 import { spacing, useLayout } from '../../../theme';
 import { FUNCTION_CATEGORIES, type FunctionEntry, searchFunctions } from './functionCatalog';
@@ -22,15 +24,11 @@ const EXAMPLE_PRECISION = 4;
 interface FunctionListSheetProps {
   isOpen: boolean;
   onClose: () => void;
-  onSelect: (input: EditorInput) => void;
 }
 
-export function FunctionListSheet({
-  isOpen,
-  onClose,
-  onSelect,
-}: FunctionListSheetProps): ReactNode {
+export function FunctionListSheet({ isOpen, onClose }: FunctionListSheetProps): ReactNode {
   const { screenMargin } = useLayout();
+  const { insertInput } = useEditorActions();
   const [query, setQuery] = useState('');
   const [categoryTitle, setCategoryTitle] = useState<string | null>(null);
   const categories = searchFunctions(query, categoryTitle);
@@ -41,7 +39,8 @@ export function FunctionListSheet({
   }
 
   function handleSelect(input: EditorInput): void {
-    onSelect(input);
+    insertInput(input);
+    onClose();
     setQuery('');
   }
 
@@ -117,8 +116,7 @@ function FunctionRow({ entry, onSelect }: FunctionRowProps): ReactNode {
     const source = angleUnit === 'rad' ? (entry.radianExample ?? entry.example) : entry.example;
     const result = evaluateLive(source, { angleUnit }, options);
     if (!result.ok) return null;
-    const { text, isRounded } = formatValue(result.value, options);
-    return `${formatExpression(source, options)} ${isRounded ? '≈' : '='} ${text}`;
+    return `${formatExpression(source, options)} ${formatEquationResult(result.value, options)}`;
   }, [entry, angleUnit, userOptions]);
 
   return (

@@ -51,7 +51,7 @@ it('refuses a value that cannot be evaluated', async () => {
 it('renames a variable and keeps every digit of its value', async () => {
   const { user, services } = await addVariable('a', 'ln(2)');
   const selectVariables = () =>
-    services.database.db.selectFrom('variable').select(['name', 'value']).execute();
+    services.database.db.selectFrom('variables').select(['name', 'value']).execute();
   const [{ value }] = await selectVariables();
 
   await pressButton(user, 'Edit a');

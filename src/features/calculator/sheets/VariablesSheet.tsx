@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Text } from '../../../components/controls';
-import { formatValueWithRelation } from '../../../components/numbers/ValueText';
+import { formatValueWithRelation } from '../../../components/numbers/valueText';
 import { BottomSheet, ListGroup, ListRow, SectionHeader } from '../../../components/structure';
 import { useVariableEditor } from '../../../components/variables/useVariableEditor';
 import { VariableList } from '../../../components/variables/VariableList';

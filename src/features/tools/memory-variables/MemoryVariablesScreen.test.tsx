@@ -37,7 +37,7 @@ it('restores cleared memory from the toast', async () => {
 it('saves the memory and the variables to history', async () => {
   const { user, services } = await renderFilledTool();
   await pressButton(user, 'Save to history');
-  const [entry] = await services.database.db.selectFrom('history_entry').selectAll().execute();
+  const [entry] = await services.database.db.selectFrom('history_entries').selectAll().execute();
   expect(JSON.parse(entry.payload_json).outputs).toEqual({
     memory: '75',
     ans: null,

@@ -64,9 +64,7 @@ export function MemoryVariablesScreen(): ReactNode {
           onPress={handleClearMemory}
         />
       </ButtonRow>
-      {variables.length === 0 ? (
-        <VariablesEmptyState />
-      ) : (
+      {variables.length > 0 && (
         <View>
           <SectionHeader title="Variables" detail="Tap to insert" />
           <VariableList variables={variables} onInsert={handleInsertVariable} onEdit={openEditor} />
@@ -81,6 +79,7 @@ export function MemoryVariablesScreen(): ReactNode {
           onPress={() => openEditor({})}
         />
       </ListGroup>
+      {variables.length === 0 && <VariablesEmptyState />}
       {editor}
     </ToolLayout>
   );

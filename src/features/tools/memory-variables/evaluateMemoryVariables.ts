@@ -1,4 +1,4 @@
-import { formatValueWithRelation } from '../../../components/numbers/ValueText';
+import { formatValueWithRelation } from '../../../components/numbers/valueText';
 import { deserializeValue, type FormatOptions, formatValue } from '../../../engine';
 import type { ToolOutputs } from '../../../tool-catalog';
 import type { ToolEvaluation } from '../form/toolEvaluation';
