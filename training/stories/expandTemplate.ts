@@ -1,5 +1,4 @@
-import { pickItem } from './sampling';
-import type { Random } from './story';
+import type { Random } from '../generator/template/random';
 import { PHRASES } from './vocabulary/phrases';
 
 /** Literal text, or a choice between sequences. */
@@ -14,7 +13,8 @@ export function expandTemplate(template: string, random: Random): string {
 
 function expandNode(node: TemplateNode, random: Random): string {
   if (typeof node === 'string') return node;
-  return pickItem(node, random)
+  return random
+    .pick(node)
     .map((child) => expandNode(child, random))
     .join('');
 }

@@ -1,7 +1,7 @@
+import type { Random } from '../generator/template/random';
 import type { RoleAnnotation } from '../generator/trainingExample';
 import type { NumberStyle, VariableValues } from './sampleVariables';
-import { pickItem } from './sampling';
-import type { Random, Story } from './story';
+import type { Story } from './story';
 
 /** One stated value: as the question writes it, and as engine source. */
 export interface Literal {
@@ -37,7 +37,7 @@ export function formatLiterals(
   style: NumberStyle,
   random: Random,
 ): Map<string, Literal> | null {
-  const wordProbability = pickItem([0, 0, 0, 0.2, 0.8], random);
+  const wordProbability = random.pick([0, 0, 0, 0.2, 0.8]);
   const hasFractions =
     style.measureNotation === 'fraction' &&
     Object.values(story.variables).some((definition) =>
@@ -46,12 +46,13 @@ export function formatLiterals(
   const literals = new Map<string, Literal>();
   for (const name of statedVariables) {
     const value = values.get(name) ?? NaN;
-    const isInWords = random() < wordProbability;
+    const isInWords = random.nextBoolean(wordProbability);
+    const isShare =
+      story.variables[name] === 'fraction' || (hasFractions && story.variables[name] === 'portion');
     let literal: Literal | null;
     if (story.variables[name] === 'percent') literal = formatPercent(value, random);
     else if (Number.isInteger(value)) literal = formatInteger(value, isInWords, random);
-    else if (hasFractions || story.variables[name] === 'fraction')
-      literal = formatFraction(value, isInWords, random);
+    else if (isShare || hasFractions) literal = formatFraction(value, isInWords && isShare, random);
     else literal = formatDecimal(value);
     if (literal === null) return null;
     literals.set(name, literal);
@@ -66,7 +67,7 @@ export function insertLiterals(
   usedVariables: string[],
   random: Random,
 ): { question: string; roles: RoleAnnotation[] } {
-  const moneyFormat = pickItem(random() < 0.1 ? RARE_MONEY_FORMATS : MONEY_FORMATS, random);
+  const moneyFormat = random.pick(random.nextBoolean(0.1) ? RARE_MONEY_FORMATS : MONEY_FORMATS);
   const roles: RoleAnnotation[] = [];
   let question = '';
   for (const part of text.split(/(\$?\{\w+\})/)) {
@@ -95,13 +96,13 @@ function formatMoneyDigits({ text, source }: Literal, prefix: string): string {
 
 function formatPercent(value: number, random: Random): Literal {
   const percent = Math.round(value * 100);
-  return { text: percent + pickItem(['%', '%', '%', ' percent'], random), source: `${percent}%` };
+  return { text: percent + random.pick(['%', '%', '%', ' percent']), source: `${percent}%` };
 }
 
 function formatInteger(value: number, isInWords: boolean, random: Random): Literal {
   const source = value < 0 ? `(${value})` : String(value);
   if (isInWords && value in NUMBER_WORDS) return { text: NUMBER_WORDS[value], source };
-  const isGrouped = value > MAX_YEAR && random() < 0.35;
+  const isGrouped = value > MAX_YEAR && random.nextBoolean(0.35);
   return { text: isGrouped ? value.toLocaleString('en-US') : String(value), source };
 }
 
@@ -117,7 +118,7 @@ function formatFraction(value: number, isInWords: boolean, random: Random): Lite
     if (Math.abs(value * denominator - numerator) > 1e-6) continue;
     const wholePart = Math.floor(value);
     const digits = `${wholePart > 0 ? `${wholePart} ` : ''}${numerator % denominator}/${denominator}`;
-    const text = isInWords ? pickItem(FRACTION_WORDS[digits] ?? [digits], random) : digits;
+    const text = isInWords ? random.pick(FRACTION_WORDS[digits] ?? [digits]) : digits;
     return { text, source: `(${numerator}/${denominator})` };
   }
   return null;

@@ -1,18 +1,20 @@
+import { createRandom, type Random } from '../generator/template/random';
 import type { TrainingExample } from '../generator/trainingExample';
 import { deriveFormula, listVariables, VARIABLE_PATTERN } from './deriveFormula';
 import { expandTemplate } from './expandTemplate';
 import { STORIES } from './families';
 import { formatLiterals, insertLiterals } from './formatNumbers';
 import { inflectText } from './inflection';
+import { insertPeople } from './insertPeople';
 import { insertWords } from './insertWords';
 import { capitalizeSentences, joinSentences, normalizeSpacing } from './joinSentences';
+import { embellishFact, paraphraseSentence } from './paraphraseSentence';
 import { evaluateFormula, sampleNumberStyle, sampleVariables } from './sampleVariables';
-import { pickInteger, pickItem, shuffleItems } from './sampling';
-import type { Random, Story } from './story';
+import type { Story } from './story';
 
-/** Text with its choices resolved and its placeholders unfilled. */
+/** Sentences with their choices resolved and their placeholders unfilled. The last one asks. */
 interface Draft {
-  text: string;
+  sentences: string[];
   statedVariables: string[];
   formula: string;
 }
@@ -29,10 +31,11 @@ const PAST_TENSE_PROBABILITY = 0.6;
 const WEIGHTED_STORIES = STORIES.flatMap((story) => Array<Story>(story.weight ?? 1).fill(story));
 const derivedFormulas = new Map<string, string | null>();
 
-export function generateStory(random: Random): TrainingExample {
-  const story = pickItem(WEIGHTED_STORIES, random);
+export function generateStory(nextFloat: () => number): TrainingExample {
+  const random = createRandom(nextFloat);
+  const story = random.pick(WEIGHTED_STORIES);
   const targets = Object.keys(story.questions);
-  return renderStory(story, pickItem([targets[0], ...targets], random), random);
+  return renderStory(story, random.pick([targets[0], ...targets]), random);
 }
 
 /** Renders a problem that asks for target, which is a key of story.questions. */
@@ -47,18 +50,18 @@ export function renderStory(story: Story, target: string, random: Random): Train
 
 function createDraft(story: Story, target: string, random: Random): Draft | null {
   const orderedFacts = story.facts.map((fact) => expandFact(fact, target, random));
-  const facts = story.isUnordered ? shuffleItems(orderedFacts, random) : orderedFacts;
-  if (random() < (story.distractors ? DISTRACTOR_PROBABILITY : ASIDE_PROBABILITY)) {
+  const facts = story.isUnordered ? random.shuffle(orderedFacts) : orderedFacts;
+  if (random.nextBoolean(story.distractors ? DISTRACTOR_PROBABILITY : ASIDE_PROBABILITY)) {
     const distractor = expandFact(story.distractors ?? '<aside>', target, random);
-    facts.splice(pickInteger(0, facts.length, random), 0, distractor);
+    facts.splice(random.nextInteger(0, facts.length), 0, distractor);
   }
-  if (random() < OPENING_PROBABILITY) facts.unshift(expandTemplate('<opening>', random));
+  if (random.nextBoolean(OPENING_PROBABILITY)) facts.unshift(expandTemplate('<opening>', random));
   // A question template may start with facts of its own.
   const sentences = [...facts, expandTemplate(story.questions[target], random)]
     .flatMap((text) => text.split('. '))
     .map((sentence) => sentence.trim())
     .filter(Boolean);
-  const text = joinSentences(sentences.slice(0, -1), sentences[sentences.length - 1], random);
+  const text = sentences.join(' ');
 
   const statedVariables = ['x', 'y', ...Object.keys(story.variables)].filter((name) =>
     text.includes(`{${name}}`),
@@ -68,14 +71,14 @@ function createDraft(story: Story, target: string, random: Random): Draft | null
     derivedFormulas.set(cacheKey, deriveFormula(story, target, statedVariables));
   }
   const formula = derivedFormulas.get(cacheKey);
-  return formula ? { text, statedVariables, formula } : null;
+  return formula ? { sentences, statedVariables, formula } : null;
 }
 
 /** Returns '' when the fact cannot be told without stating the target's value. */
 function expandFact(template: string, target: string, random: Random): string {
   for (let attempt = 0; attempt < MAX_FACT_ATTEMPT_COUNT; attempt++) {
     const fact = expandTemplate(template, random).replace(/(\$?)\{(\w+)\?\}/g, (_, sign, name) => {
-      if (name !== target && random() >= VAGUE_PROBABILITY) return `${sign}{${name}}`;
+      if (name !== target && !random.nextBoolean(VAGUE_PROBABILITY)) return `${sign}{${name}}`;
       return sign ? 'some money' : 'some';
     });
     if (!fact.includes(`{${target}}`)) return fact.trim();
@@ -84,7 +87,7 @@ function expandFact(template: string, target: string, random: Random): string {
 }
 
 function fillDraft(
-  { text, statedVariables, formula }: Draft,
+  { sentences, statedVariables, formula }: Draft,
   story: Story,
   target: string,
   random: Random,
@@ -98,8 +101,13 @@ function fillDraft(
   const literals = formatLiterals(story, statedVariables, values, style, random);
   if (!literals) return null;
 
+  const paraphrases = sentences.map((sentence) => paraphraseSentence(sentence, random));
+  const facts = paraphrases
+    .slice(0, -1)
+    .map((fact) => embellishFact(fact, statedVariables, random));
+  const text = insertPeople(joinSentences(facts, paraphrases[facts.length], random), random);
   const wordedText = normalizeSpacing(insertWords(text, story, statedVariables, random));
-  const inflectedText = inflectText(wordedText, random() < PAST_TENSE_PROBABILITY);
+  const inflectedText = inflectText(wordedText, random.nextBoolean(PAST_TENSE_PROBABILITY));
   return {
     ...insertLiterals(capitalizeSentences(inflectedText), literals, listVariables(formula), random),
     intent: 'word_arithmetic',

@@ -1,5 +1,4 @@
-import { pickItem } from './sampling';
-import type { Random } from './story';
+import type { Random } from '../generator/template/random';
 
 const FACT_SEPARATORS = ['. ', '. ', '. ', '. ', '. ', '. ', '. ', ' and ', ', and ', ', '];
 const QUESTION_LEADS = ['', '', '', '', '', '', '', '', '', '', 'so ', 'then '];
@@ -11,14 +10,14 @@ export function joinSentences(facts: string[], question: string, random: Random)
 
   const earlierFacts = facts.length > 1 ? `${joinFacts(facts.slice(0, -1), random)}. ` : '';
   const lastFact = facts[facts.length - 1];
-  const layout = random();
+  const layout = random.nextFloat();
   if (layout < 0.13) return `${earlierFacts}if ${lastFact}, ${question}${mark}`;
   if (layout < 0.19) return `${earlierFacts}${question} if ${lastFact}${mark}`;
   if (layout < 0.23) return `if ${facts.join(' and ')}, ${question}${mark}`;
   if (layout < 0.26) return `${question} if ${facts.join(' and ')}${mark}`;
   if (layout < 0.28) return `${question}${mark} ${joinFacts(facts, random)}.`;
-  if (layout < 0.34) return `${facts.join(', ')}, ${question}${pickItem([mark, ''], random)}`;
-  return `${joinFacts(facts, random)}. ${pickItem(QUESTION_LEADS, random)}${question}${mark}`;
+  if (layout < 0.34) return `${facts.join(', ')}, ${question}${random.pick([mark, ''])}`;
+  return `${joinFacts(facts, random)}. ${random.pick(QUESTION_LEADS)}${question}${mark}`;
 }
 
 export function normalizeSpacing(text: string): string {
@@ -33,5 +32,5 @@ export function capitalizeSentences(text: string): string {
 }
 
 function joinFacts(facts: string[], random: Random): string {
-  return facts.reduce((text, fact) => text + pickItem(FACT_SEPARATORS, random) + fact);
+  return facts.reduce((text, fact) => text + random.pick(FACT_SEPARATORS) + fact);
 }

@@ -1,6 +1,6 @@
 import { compile, type EvalFunction } from 'mathjs';
-import { pickInteger, pickItem } from './sampling';
-import type { Random, Story } from './story';
+import type { Random } from '../generator/template/random';
+import type { Story } from './story';
 
 /** Drawn once a story, so that its numbers are of one magnitude and notation. */
 export interface NumberStyle {
@@ -16,32 +16,32 @@ const DENOMINATORS = [2, 3, 4, 4, 5, 6, 8, 8, 10, 12];
 const PERCENTS = [5, 8, 10, 12, 15, 20, 25, 30, 35, 40, 45, 50, 60, 65, 70, 75, 80, 90];
 
 const DISTRIBUTIONS: Record<string, (style: NumberStyle, random: Random) => number> = {
-  count: (style, random) => pickInteger(2, style.maxCount, random),
-  factor: (style, random) => pickInteger(2, Math.min(style.maxCount, 99), random),
-  small: (_, random) => pickInteger(2, pickItem([6, 9, 12, 24], random), random),
-  price: (style, random) => sampleMoney(pickItem([3, 9, 20, 60], random), style, random),
+  count: (style, random) => random.nextInteger(2, style.maxCount),
+  factor: (style, random) => random.nextInteger(2, Math.min(style.maxCount, 99)),
+  small: (_, random) => random.nextInteger(2, random.pick([6, 9, 12, 24])),
+  price: (style, random) => sampleMoney(random.pick([3, 9, 20, 60]), style, random),
   money: (style, random) => sampleMoney(Math.min(style.maxCount * 2, 5000), style, random),
   measure: sampleMeasure,
   fraction: (_, random) => sampleFraction(random),
   portion: (style, random) =>
-    style.measureNotation === 'fraction' ? sampleFraction(random) : pickInteger(1, 35, random) / 40,
-  percent: (_, random) => pickItem(PERCENTS, random) / 100,
+    style.measureNotation === 'fraction' ? sampleFraction(random) : random.nextInteger(1, 35) / 40,
+  percent: (_, random) => random.pick(PERCENTS) / 100,
 };
 
 const compiledFormulas = new Map<string, EvalFunction>();
 
 export function sampleNumberStyle(random: Random): NumberStyle {
   return {
-    maxCount: pickItem(MAX_COUNTS, random),
-    measureNotation: pickItem(['integer', 'integer', 'decimal', 'decimal', 'fraction'], random),
-    hasCents: random() < 0.5,
+    maxCount: random.pick(MAX_COUNTS),
+    measureNotation: random.pick(['integer', 'integer', 'decimal', 'decimal', 'fraction']),
+    hasCents: random.nextBoolean(0.5),
   };
 }
 
 /** Also draws x and y, the variables of distractor sentences. */
 export function sampleVariables(story: Story, style: NumberStyle, random: Random): VariableValues {
   const values: VariableValues = new Map();
-  const definitions = { x: pickItem(['count', 'small'], random), y: 'factor', ...story.variables };
+  const definitions = { x: random.pick(['count', 'small']), y: 'factor', ...story.variables };
   for (const [name, definition] of Object.entries(definitions)) {
     const value = definition.startsWith('=')
       ? evaluateFormula(definition.slice(1), values)
@@ -62,25 +62,25 @@ function sampleDistribution(definition: string, style: NumberStyle, random: Rand
   if (definition in DISTRIBUTIONS) return DISTRIBUTIONS[definition](style, random);
   const [minimum, maximum, step = 1] = definition.split(/\.\.|\//).map(Number);
   if (!(maximum >= minimum)) throw new SyntaxError(`Unknown distribution "${definition}"`);
-  const stepCount = pickInteger(0, Math.round((maximum - minimum) / step), random);
+  const stepCount = random.nextInteger(0, Math.round((maximum - minimum) / step));
   return Number((minimum + stepCount * step).toPrecision(12));
 }
 
 function sampleMoney(maximum: number, style: NumberStyle, random: Random): number {
-  if (!style.hasCents) return pickInteger(2, maximum, random);
-  const cents = pickItem([0, 25, 50, 50, 75, 99, 49, 20, pickInteger(1, 99, random)], random);
-  return (pickInteger(cents === 0 ? 1 : 0, maximum, random) * 100 + cents) / 100;
+  if (!style.hasCents) return random.nextInteger(2, maximum);
+  const cents = random.pick([0, 25, 50, 50, 75, 99, 49, 20, random.nextInteger(1, 99)]);
+  return (random.nextInteger(cents === 0 ? 1 : 0, maximum) * 100 + cents) / 100;
 }
 
 function sampleMeasure(style: NumberStyle, random: Random): number {
-  if (style.measureNotation === 'integer') return pickInteger(2, style.maxCount, random);
-  const wholePart = pickItem([0, pickInteger(0, Math.min(style.maxCount, 20), random)], random);
+  if (style.measureNotation === 'integer') return random.nextInteger(2, style.maxCount);
+  const wholePart = random.pick([0, random.nextInteger(0, Math.min(style.maxCount, 20))]);
   if (style.measureNotation === 'fraction') return wholePart + sampleFraction(random);
-  const scale = pickItem([10, 10, 100, 4, 8], random);
-  return (wholePart * scale + pickInteger(1, scale - 1, random)) / scale;
+  const scale = random.pick([10, 10, 100, 4, 8]);
+  return (wholePart * scale + random.nextInteger(1, scale - 1)) / scale;
 }
 
 function sampleFraction(random: Random): number {
-  const denominator = pickItem(DENOMINATORS, random);
-  return pickInteger(1, denominator - 1, random) / denominator;
+  const denominator = random.pick(DENOMINATORS);
+  return random.nextInteger(1, denominator - 1) / denominator;
 }

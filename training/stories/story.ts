@@ -35,6 +35,3 @@ export interface Story {
 
 /** List name to comma-separated words. The list `group member` holds pairs: `box/pencil`. */
 export type WordLists = Record<string, string>;
-
-/** Returns a uniform number in [0, 1). */
-export type Random = () => number;

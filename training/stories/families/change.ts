@@ -1,9 +1,9 @@
 import type { Story } from '../story';
 
 const ARRIVES =
-  '<then> {came?} (more|more {creatures}|new {creatures}|other {creatures}|{creatures}) (came|arrived|joined them|joined|came in|showed up|got on|entered|came to join them|were added|moved in)';
+  '<then> {came?} (more|more {creatures}|new {creatures}|other {creatures}|{creatures}) (came|arrived|joined them|joined|came in|showed up|got on|entered|came to join them|were added|moved in|landed|flew in|swam over|walked in|boarded|climbed aboard|hopped on|were born|hatched|signed up|enrolled|appeared|pulled in|turned up|were brought in|checked in|sat down|came along)';
 const DEPARTS =
-  '<then> {went?} ({creatures}|of them|of the {creatures}|) (left|went away|went home|got off|flew away|ran off|got out|quit|dropped out|were taken away|moved away|had to leave)';
+  '<then> {went?} ({creatures}|of them|of the {creatures}|) (left|went away|went home|got off|flew away|ran off|got out|quit|dropped out|were taken away|moved away|had to leave|flew off|swam away|walked out|drove off|departed|escaped|wandered off|were adopted|were sold|were picked up|checked out|stepped off|went inside|were sent home|died|hopped away|transferred out|were eliminated|exited)';
 const PRESENT =
   '[at first|initially|this morning] there (^are|were) {start?} {creatures} {venue}|{start?} {creatures} were [sitting|playing|waiting] {venue}';
 const PRESENT_FINALLY =

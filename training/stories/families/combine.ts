@@ -246,7 +246,7 @@ export const COMBINE_STORIES: Story[] = [
     words: { move: 'walk, run, drive, ride, hike, bike, swim, jog, fly, travel, sail, cycle' },
     variables: { first: 'measure', second: 'measure', total: '=first+second' },
     facts: [
-      '{A} ^{move} {first} {distances} ({time}|to the {location}) and [then] [^{move}] [another] {second} [{distances}] ({later}|to the {location2}|back home)|(the (trip|trail|race|route) ^be|{A} ^(need|have|plan) to {move}) {total} {distances}. {A} (has [already] ^^{move}|^{move}) {first} [{distances}] [so far]',
+      '{A} ^{move} {first} {distances} ({time}|to the {location}) and [then] [^{move}] [another] {second} [{distances}] ({later}|to the {location2}|back home)|(the (trip|trail|race|route|flight|journey|course) ^be|{A} ^(need|have|plan) to {move}) {total} {distances}. {A} (has [already] ^^{move}|^{move}) {first} [{distances}] [so far]',
     ],
     questions: {
       total: '(how far|how many {distances}) ^do {A} {move} [<total>]|<find> the total distance',

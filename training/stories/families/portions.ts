@@ -68,7 +68,7 @@ export const PORTION_STORIES: Story[] = [
   {
     id: 'portion-of-money',
     weight: 3,
-    variables: { share: 'portion', total: '20..4000/20', part: '=total*share' },
+    variables: { share: 'fraction', total: '60..4200/60', part: '=total*share' },
     facts: [
       '{A} ^(have|earn|make|get) ${total} and ^spend {share} of it [on {expense}]|{A} ^spend ${part} [on {expense}](, which|. that) ^be {share} of {A.his} (money|pay|savings|budget)',
     ],

@@ -1,7 +1,7 @@
 /** Shared templates. The comment above an entry lists its arguments. */
 export const PHRASES: Record<string, string> = {
-  gain: 'buy|buy|get|find|receive|win|collect|pick|make|earn|gather|pick up|order|purchase|borrow|add|bring home|obtain',
-  lose: 'lose|lose|sell|sell|eat|use|use up|give away|give away|donate|throw away|throw out|drop|break|misplace|return|hand out|trade away|spend|remove|delete|discard|lend out',
+  gain: 'buy|buy|get|find|receive|win|collect|pick|make|earn|gather|pick up|order|purchase|borrow|add|bring home|obtain|acquire|gain|catch|harvest|bake|grow|adopt|inherit|download|dig up|discover|get hold of|take in|stock up on|print|build|create|save|grab',
+  lose: 'lose|lose|sell|sell|eat|use|use up|give away|give away|donate|throw away|throw out|drop|break|misplace|return|hand out|trade away|spend|remove|delete|discard|lend out|pop|burn|crush|spill|waste|recycle|release|let go of|ship|mail|deliver|serve|send off|get rid of|toss|destroy|ruin|smash|tear|cook|drink|archive|pass out|leave behind|cash in|put away|take out|consume|cross off|pay',
   give: 'give|give|give|hand|lend|send|pass|sell|offer',
   buy: 'buy|buy|buy|get|purchase|order|pick up|grab',
   total: 'in all|in total|altogether|all together|total|combined|overall',
@@ -25,7 +25,7 @@ export const PHRASES: Record<string, string> = {
   gains:
     '<then> {#1} ^<gain> ({#2?} <more> [{#3s}]|{#2?} {#3s}|{#2?} more {#3s}|another {#2} [{#3s}]) [at the {store}|from {#1.his} {relative}|from {B.him}|for {#1.his} birthday|||]|({B}|{#1.s} {relative}) ^(give|give|bring|buy|send|hand|lend) {#1.him} ({#2?} [more] {#3s}|{#2?} more|another {#2})|({B}|{#1.s} {relative}) ^give {#2?} [more] {#3s} to {#1.him}|{#1} ^be given {#2?} more [{#3s}]|{#1} ^(take|get) {#2?} [{#3s}] from {B.him}',
   loses:
-    '<then> {#1} ^<lose> {#2?} ({#3s}|{#3s}|of them|of the {#3s}|of {#1.his} {#3s}|)|<then> {#1} ^<give> {#2?} ({#3s}|of them|of the {#3s}|) to ({C.him}|{#1.his} {relative2}|{#1.his} friends)|{#1} ^<give> ({C.him}|{#1.his} {relative2}) {#2?} [{#3s}|of them|of the {#3s}]|({C}|{#1.s} {relative2}|the dog|someone) ^(take|eat|borrow|steal|break|take away|buy) {#2?} (of them|of {#1.s} {#3s}|{#3s} from {#1.him})|{#2?} ({#3s}|of them|of the {#3s}|) (^are (lost|eaten|sold|stolen|used|thrown away|taken [by {C.him}]|given away)|got lost|went missing|fell out)|{#1} ^share {#2} [{#3s}] with {C.him}',
+    '<then> {#1} ^<lose> {#2?} ({#3s}|{#3s}|of them|of the {#3s}|of {#1.his} {#3s}|)|<then> {#1} ^<give> {#2?} ({#3s}|of them|of the {#3s}|) to ({C.him}|{#1.his} {relative2}|{#1.his} friends)|{#1} ^<give> ({C.him}|{#1.his} {relative2}) {#2?} [{#3s}|of them|of the {#3s}]|({C}|{#1.s} {relative2}|the dog|someone) ^(take|eat|borrow|steal|break|take away|buy) {#2?} (of them|of {#1.s} {#3s}|{#3s} from {#1.him})|{#2?} ({#3s}|of them|of the {#3s}|) (^are (lost|eaten|sold|stolen|used|thrown away|taken [by {C.him}]|given away)|got (lost|broken|ruined|eaten|wet and were tossed)|went (missing|bad)|fell (out|off)|broke|popped|melted|wilted|died|spoiled|rotted|burned|escaped|disappeared|rolled away|blew away|ran out|expired|sank)|{#1} ^share {#2} [{#3s}] with {C.him}',
   ownsFinally:
     '(now|in the end|after that|at the end of the day) {#1} has {#2} [{#3s}] [left]|{#1} (now|still) has {#2} [{#3s}]|{#1} ^have {#2} [{#3s}] (left|now|remaining|left over)|{#1} (^end up with|^be left with|^finish with) {#2} [{#3s}]|there are [only] {#2} [{#3s}] (left|now)|that ^leave {#1.him} with {#2} [{#3s}]',
   ownsMore:

@@ -1,46 +1,6 @@
 import type { WordLists } from '../story';
 
-export const FEMALE_NAMES = `Abby Aisha Alice Amara Amy Ana Angela Anita Ava Beth Bianca Brenda
-  Camila Carla Carol Chloe Claire Dana Debra Diana Elena Ella Emily Emma Erin Eva Faith Fatima Fiona
-  Gina Gloria Grace Hana Hannah Heidi Helen Holly Imani Irene Isabel Jane Janet Jasmine Jenna Jill
-  Julia Karen Kate Kelly Kim Laura Leah Lila Linda Lisa Lucy Maria Mary Maya Megan Mei Mia Molly
-  Nadia Naomi Nina Nora Olga Olivia Paula Priya Rachel Rita Rosa Ruth Sofia Stella Susan Tara Tina
-  Vera Wendy Yuki Zoe`.split(/\s+/);
-
-export const MALE_NAMES = `Aaron Adam Ahmed Alan Alex Andre Andy Arjun Ben Bob Brian Bruce Caleb
-  Carl Carlos Chris Cody Craig Daniel Dave Dean Diego Dylan Ed Eli Eric Ethan Felix Gary George Greg
-  Hassan Henry Hugo Ian Isaac Ivan Jack Jake James Jeff Jerry Joe John Jorge Josh Kenji Kevin Kyle
-  Larry Leo Liam Luis Luke Marco Mason Matt Max Nate Neil Nick Noah Omar Oscar Owen Paul Pedro Peter
-  Phil Raj Ray Rob Roger Ryan Sean Simon Steve Ted Todd Tony Victor Wei Zach`.split(/\s+/);
-
 export const WORD_LISTS: WordLists = {
-  item: `apple, orange, banana, pear, peach, plum, lemon, mango, cherry, strawberry, watermelon,
-    carrot, tomato, potato, onion, turnip, pepper, egg, cookie, cupcake, muffin, brownie, donut,
-    cake, pie, pastry, bagel, cracker, candy, lollipop, chocolate, chocolate bar, gumball, peanut,
-    walnut, jelly bean, sandwich, piece of candy, piece of gum, slice of pizza, marble, sticker,
-    stamp, coin, card, trading card, postcard, shell, rock, pebble, bead, button, balloon, ribbon,
-    block, doll, toy, toy car, action figure, puzzle, game, video game, board game, ball, tennis ball,
-    golf ball, kite, robot, stuffed animal, book, comic book, magazine, novel, notebook, pencil, pen,
-    crayon, marker, eraser, ruler, folder, paper clip, sheet of paper, envelope, letter, photo,
-    picture, poster, ticket, token, point, badge, medal, trophy, flower, rose, tulip, seed, plant,
-    acorn, leaf, shirt, hat, sock, scarf, dress, bracelet, necklace, ring, key, magnet, battery, nail,
-    screw, brick, tile, candle, cup, plate, spoon, napkin, towel, bottle, bottle cap, can, song, app,
-    file, movie, record, coupon, goldfish, rubber band, gift, drawing, pair of shoes, bag of chips,
-    red marble, blue balloon, green apple, gold star, water bottle, paper airplane, light bulb`,
-  food: `apple, orange, banana, pear, peach, plum, grape, strawberry, carrot, egg, cookie, cupcake,
-    muffin, brownie, donut, cake, pie, pastry, bagel, cracker, candy, chocolate, peanut, sandwich,
-    pancake, waffle, taco, dumpling, hot dog, hamburger, pizza, roll, biscuit, marshmallow, pretzel,
-    slice of bread, piece of candy, chicken wing, sausage, tart`,
-  product: `notebook, pen, pencil, book, magazine, shirt, t-shirt, hat, jacket, sweater, scarf, dress,
-    pair of socks, pair of jeans, pair of shoes, ticket, movie ticket, coffee, latte, tea, soda,
-    beer, smoothie, sandwich, burger, taco, burrito, pizza, salad, muffin, donut, bagel, ice cream,
-    candy bar, apple, orange, avocado, melon, loaf of bread, bag of rice, box of cereal, can of soup,
-    carton of milk, bottle of water, bottle of wine, jar of jam, pack of gum, toy, puzzle, game, doll,
-    ball, kite, candle, mug, plate, towel, pillow, lamp, chair, plant, rose, battery, light bulb,
-    cable, charger, phone case, stamp, card, poster, folder, marker, backpack, tire, can of paint,
-    bag of mulch, roll of tape, bus pass, souvenir, keychain, calculator, watch, umbrella, helmet`,
-  purchase: `bike, laptop, phone, guitar, camera, skateboard, tablet, sofa, console, TV, watch, coat,
-    tent, scooter, drone, desk, ring, trip, telescope, keyboard, mattress, fridge`,
   expense: `food, lunch, dinner, groceries, gas, rent, clothes, books, snacks, drinks, parking, shoes,
     games, tickets, supplies, gifts, fruit, toys, a haircut, a taxi, a jacket, a hotel, repairs,
     coffee, utilities, insurance, medicine, a book, a toy, a shirt, flowers, rides, shipping`,
@@ -80,7 +40,17 @@ export const WORD_LISTS: WordLists = {
     eat/slice, drink/glass, send/email, send/message, receive/letter, take/photo, fix/computer,
     mow/lawn, serve/meal, print/page, pack/box, find/egg, see/bird, count/star, buy/book,
     recycle/bottle, harvest/sack, knit/scarf, climb/stair, learn/word, visit/house, spend/hour,
-    work/hour, practice/minute, grade/paper, produce/toy, hit/home run, cook/potato, use/stamp`,
+    work/hour, practice/minute, grade/paper, produce/toy, hit/home run, cook/potato, use/stamp,
+    type/word, copy/page, scan/item, sort/letter, stack/chair, carry/box, load/crate, ship/order,
+    fill/bottle, wrap/gift, sew/dress, iron/shirt, clean/room, polish/shoe, peel/potato, chop/onion,
+    decorate/cake, frost/cupcake, fry/egg, pour/drink, brew/cup, water/plant, trim/bush, pull/weed,
+    rake/pile, dig/hole, lay/brick, install/window, assemble/chair, repair/phone, inspect/part,
+    test/sample, treat/patient, teach/lesson, attend/game, host/guest, invite/friend, meet/person,
+    interview/person, record/song, download/song, upload/video, post/photo, sign/card, mail/letter,
+    spot/deer, feed/animal, groom/dog, milk/cow, gather/acorn, hide/egg, throw/pitch, kick/goal,
+    make/basket, block/shot, jump/hurdle, climb/tree, finish/level, defeat/enemy, earn/badge,
+    complete/worksheet, memorize/line, spell/word, borrow/book, lend/book, rent/movie, donate/toy,
+    raise/dollar, burn/calorie, sleep/hour, study/hour, fly/mile, travel/mile, hike/mile, row/meter`,
   'time later': `on Monday/on Tuesday, on Tuesday/on Friday, on Saturday/on Sunday,
     in the morning/in the afternoon, in the morning/in the evening, yesterday/today,
     last week/this week, last month/this month, last year/this year, in March/in April,
@@ -108,5 +78,11 @@ export const WORD_LISTS: WordLists = {
     vase/flower, bouquet/rose, tank/fish, cage/bird, pizza/slice, jar/olive, case/can, bunch/banana,
     floor/room, room/bed, chapter/page, necklace/bead, pile/coin, stack/plate, bundle/stick,
     pallet/box, truck/crate, roll/ticket, sheet/label, plant/tomato, tree/apple, nest/egg,
-    building/apartment, package/hot dog, set/block, batch/cookie, plate/cracker, level/enemy`,
+    building/apartment, package/hot dog, set/block, batch/cookie, plate/cracker, level/enemy,
+    ferry/car, train/wagon, plane/passenger, elevator/person, cabin/camper, tent/scout, bench/fan,
+    section/seat, garden/plant, bed/flower, pot/seed, field/cow, pen/sheep, coop/hen, hive/frame,
+    aquarium/snail, drawer/sock, closet/shirt, rack/towel, folder/file, disc/song, book/page,
+    ream/sheet, deck/card, tube/ball, bottle/pill, sack/potato, barrel/apple, bin/toy, bowl/cherry,
+    pan/brownie, cake/piece, loaf/slice, pie/apple, kit/part, goody bag/prize, envelope/coupon,
+    bracelet/charm, wall/picture, house/window, street/house, school/classroom, league/team`,
 };

@@ -1,0 +1,46 @@
+import type { WordLists } from '../story';
+
+export const NOUN_LISTS: WordLists = {
+  item: `apple, orange, banana, pear, peach, plum, lemon, mango, cherry, strawberry, watermelon,
+    carrot, tomato, potato, onion, turnip, pepper, egg, cookie, cupcake, muffin, brownie, donut,
+    cake, pie, pastry, bagel, cracker, candy, lollipop, chocolate, chocolate bar, gumball, peanut,
+    walnut, jelly bean, sandwich, piece of candy, piece of gum, slice of pizza, marble, sticker,
+    stamp, coin, card, trading card, postcard, shell, rock, pebble, bead, button, balloon, ribbon,
+    block, doll, toy, toy car, action figure, puzzle, game, video game, board game, ball, tennis ball,
+    golf ball, kite, robot, stuffed animal, book, comic book, magazine, novel, notebook, pencil, pen,
+    crayon, marker, eraser, ruler, folder, paper clip, sheet of paper, envelope, letter, photo,
+    picture, poster, ticket, token, point, badge, medal, trophy, flower, rose, tulip, seed, plant,
+    acorn, leaf, shirt, hat, sock, scarf, dress, bracelet, necklace, ring, key, magnet, battery, nail,
+    screw, brick, tile, candle, cup, plate, spoon, napkin, towel, bottle, bottle cap, can, song, app,
+    file, movie, record, coupon, goldfish, rubber band, gift, drawing, pair of shoes, bag of chips,
+    red marble, blue balloon, green apple, gold star, water bottle, paper airplane, light bulb,
+    seashell, baseball card, pumpkin, cantaloupe, lime, kiwi, grape, blueberry, radish, cucumber,
+    mushroom, bean, pea, almond, raisin, pretzel, chip, gumdrop, mint, skittle, taffy, scone, tart,
+    loaf, pancake, bone, worm, bug, spider, snail, kitten, puppy, chick, hamster, parrot, pony,
+    feather, stick, twig, pinecone, stone, crystal, gem, pearl, daisy, lily, orchid, sunflower, bush,
+    sapling, bale of hay, log, board, bolt, washer, tool, hammer, brush, pin, needle, clip, tack,
+    stapler, label, index card, flyer, invitation, receipt, report, worksheet, email, message, map,
+    textbook, storybook, dvd, cd, album, tape, cable, charger, phone, tablet, laptop, camera, lamp,
+    chair, table, pillow, blanket, rug, vase, mug, fork, straw, pot, pan, glove, boot, sweater, tie,
+    belt, earring, watch, bow, flag, whistle, drum, yo-yo, domino, lego, train, truck, boat, bike,
+    scooter, tire, helmet, bat, baseball, basketball, football, frisbee, dart, arrow, prize, star,
+    life, credit, vote, order, parcel, sample, pill, bandage, diaper, ornament, sculpture, painting`,
+  food: `apple, orange, banana, pear, peach, plum, grape, strawberry, carrot, egg, cookie, cupcake,
+    muffin, brownie, donut, cake, pie, pastry, bagel, cracker, candy, chocolate, peanut, sandwich,
+    pancake, waffle, taco, dumpling, hot dog, hamburger, pizza, roll, biscuit, marshmallow, pretzel,
+    slice of bread, piece of candy, chicken wing, sausage, tart`,
+  product: `notebook, pen, pencil, book, magazine, shirt, t-shirt, hat, jacket, sweater, scarf, dress,
+    pair of socks, pair of jeans, pair of shoes, ticket, movie ticket, coffee, latte, tea, soda,
+    beer, smoothie, sandwich, burger, taco, burrito, pizza, salad, muffin, donut, bagel, ice cream,
+    candy bar, apple, orange, avocado, melon, loaf of bread, bag of rice, box of cereal, can of soup,
+    carton of milk, bottle of water, bottle of wine, jar of jam, pack of gum, toy, puzzle, game, doll,
+    ball, kite, candle, mug, plate, towel, pillow, lamp, chair, plant, rose, battery, light bulb,
+    cable, charger, phone case, stamp, card, poster, folder, marker, backpack, tire, can of paint,
+    bag of mulch, roll of tape, bus pass, souvenir, keychain, calculator, watch, umbrella, helmet`,
+  purchase: `bike, laptop, phone, guitar, camera, skateboard, tablet, sofa, console, TV, watch, coat,
+    tent, scooter, drone, desk, ring, trip, telescope, keyboard, mattress, fridge`,
+};
+
+export const MODIFIERS = `shiny fresh tiny huge lovely favorite colorful homemade fancy special
+  beautiful delicious regular identical different rare nice cute little big chocolate paper glass
+  football birthday holiday school summer math science mystery wild ripe sweet juicy`.split(/\s+/);

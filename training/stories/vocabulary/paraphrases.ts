@@ -1,0 +1,45 @@
+/** A word or phrase of a template, and a template for other ways to say it. */
+export const PARAPHRASES: Record<string, string> = {
+  'how many': 'what number of|how many total|exactly how many|how many',
+  'how much money': 'what amount|how much cash|what amount of money',
+  'there ^are': 'we ^count|you can (see|find)|someone ^count',
+  'there are': 'there are (currently|already)|we (have|see)',
+  'in all': 'all in all|all told|in sum|as a whole|when combined|added together',
+  'in total': 'as a total|all in all|in the end|in sum',
+  'a total of': 'altogether|in all|a grand total of',
+  '^buy': '^purchase|^pay for|^get|went (out|to the store) and ^buy|decided to buy',
+  '^give': '^hand|^gift|^pass|decided to give|^hand over|^present|^donate',
+  '^put': '^place|^pack|^load|^store|^drop|^set',
+  '^sell': 'managed to sell|^be able to sell|^sell off',
+  '^make': '^create|^produce|^prepare|^build|^craft',
+  '^use': '^use up|^go through|^consume',
+  '^spend': '^pay|^use|ended up spending|^shell out',
+  '^cost': '^be priced at|^sell for|^go for|^be|^come to',
+  '^need': '^require|will need|must have',
+  '^hold': '^contain|can (hold|fit|carry)|^carry|^have room for',
+  '^earn': '^make|^get paid|^bring in|^take home|^receive',
+  '^find': '^discover|^spot|^come across|^dig up',
+  '^collect': '^gather|^save up|^round up',
+  '^divide': '^split|^separate|^sort|wants to divide',
+  '^share': 'wants to share|will share|^split up|^pass out',
+  '^eat': '^gobble up|^snack on|^finish|^consume',
+  'does each': 'will each|would each|should each|does every|can each',
+  'in each': 'in every|in a single|inside each|in one',
+  'are needed': 'are required|will be needed|would it take|are necessary',
+  'is left': 'is remaining|is still there|will be left|is unused',
+  'the rest': 'the remainder|all the others|what is left',
+  'of them': 'of those|of these',
+  some: 'several|a few|a number of|a bunch of|a lot of|a certain number of',
+  then: 'after that|later|afterwards|soon after|a while later',
+  but: 'however|though|while',
+  also: 'additionally|in addition',
+  now: 'currently|at present|at this point|right now',
+  friends: 'classmates|pals|buddies|cousins|neighbors',
+  'than {B}': 'than {B} (does|did|has)|compared to {B}',
+  'than {A}': 'than {A} (does|did|has)|compared to {A}',
+};
+
+/** Words around a fact that change nothing about its numbers. */
+export const FACT_PREFIX = `luckily,|as it turns out,|to get ready,|one day|that day|for {event},|at the {location8},|while {hobby},|during {event},|suppose|say|we know that|meanwhile,|this time|for a project,|to help out,|according to the records,|when {A} checked,|recently`;
+export const FACT_SUFFIX = `for {event}|(at|in|near|behind|outside) the {location8}|during {event}|while {hobby}|with {A.his} {relative8}|for {A.his} {relative8}|for fun|to take home|for school|for work|as planned|by hand|on the way home|over the (summer|weekend|holidays)|for a project|to decorate the {location8}|because it was a busy day|from the {store8}|as a gift|to get ready|that day`;
+export const NUMBER_PREFIX = 'exactly|only|just|about|a total of|around|as many as';
