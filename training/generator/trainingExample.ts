@@ -14,6 +14,6 @@ export interface TrainingExample {
   expression: string | null;
   /** The concept library entry, for the `explain` intent. */
   conceptId: string | null;
-  /** Examples that share a groupId stay on one side of the validation split. */
+  /** Names the template, story or corpus row in the report of rejected examples. */
   groupId: string;
 }

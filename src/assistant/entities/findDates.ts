@@ -171,9 +171,10 @@ export function findDates(question: string, searchText: string, today: CalendarD
   for (const { pattern, read } of DATE_RULES) {
     for (const match of remainingText.match(pattern) ? remainingText.matchAll(pattern) : []) {
       const { value, precision = 'day', isYearInferred = false } = read(match, today);
-      if (value === null) continue;
       const location = locateText(question, getMatchSpan(match));
-      entities.push({ ...location, kind: 'date', value, precision, isYearInferred });
+      if (value !== null)
+        entities.push({ ...location, kind: 'date', value, precision, isYearInferred });
+      // A nonexistent date is masked too, so that "april 31" is not read as the month.
       remainingText = maskSpans(remainingText, [location]);
     }
   }

@@ -58,7 +58,7 @@ function readSpokenFraction(text: string, index: number): FractionReading | null
     !text.startsWith(' of', end) &&
     (count % 2 === 0 || count > 3 || COIN_PATTERN.test(text));
   if (isOrdinal || isCoinCount) return null;
-  return createFraction(count, DENOMINATOR_WORDS.get(word) ?? 1, end);
+  return createFraction(numerator.value.numerator, DENOMINATOR_WORDS.get(word) ?? 1, end);
 }
 
 function readSimpleFraction(text: string, index: number): FractionReading | null {
