@@ -15,10 +15,9 @@ import { useTool } from '../form/useTool';
 import { ToolLayout } from '../layout/ToolLayout';
 import { evaluateBestBuy, getItemName, type ItemInputs } from './evaluateBestBuy';
 import { ItemRow } from './ItemRow';
-import { PriceBars } from './PriceBars';
+import { getPriceBarsHeight, PriceBars } from './PriceBars';
 
-/** The note and two bars. */
-const DETAIL_HEIGHT = 66;
+const NOTE_HEIGHT = 22;
 const LISTED_CATEGORIES = ['mass', 'volume', 'length', 'area'] as const;
 
 export function BestBuyScreen(): ReactNode {
@@ -75,7 +74,7 @@ export function BestBuyScreen(): ReactNode {
       toolId="best-buy"
       evaluation={evaluation}
       chart={comparedItems && <PriceBars items={comparedItems} />}
-      detailHeight={DETAIL_HEIGHT}
+      detailHeight={NOTE_HEIGHT + getPriceBarsHeight(items.length)}
     >
       {items.map((item, index) => (
         <ItemRow

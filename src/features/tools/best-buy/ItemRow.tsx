@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -20,6 +21,7 @@ import type { FieldErrors } from '../form/toolEvaluation';
 import { type ComparedItem, getItemFieldName, type ItemInputs } from './evaluateBestBuy';
 
 const MAX_NAME_LENGTH = 40;
+const MAX_CAPTIONED_LENGTH = 6;
 const OUTLINE_WIDTH = 2;
 
 interface ItemRowProps {
@@ -43,7 +45,8 @@ export function ItemRow({
   onRemove,
 }: ItemRowProps): ReactNode {
   const styles = useStyles();
-  const { isLargeText, isCompact } = useLayout();
+  const { isLargeText, isCompact, isLandscape } = useLayout();
+  const isNarrow = isCompact && !isLandscape;
   const nameField = useToolField(
     { value: item.name, onChangeText: (name) => onChange({ name }) },
     NO_SYMBOLS,
@@ -65,9 +68,15 @@ export function ItemRow({
   const errorMessage = priceField.visibleError ?? quantityField.visibleError ?? unitError;
   const isCheapest = comparedItem?.isCheapest ?? false;
   const cellProps = {
-    fontSize: isCompact ? 15 : undefined,
+    fontSize: isNarrow ? 15 : undefined,
     style: !isLargeText && styles.numberCell,
   };
+
+  /** A long value takes the caption's room. */
+  function getCaption(caption: string, text: string): string | undefined {
+    const maxLength = isNarrow ? MAX_CAPTIONED_LENGTH - 1 : MAX_CAPTIONED_LENGTH;
+    return isLargeText || text.length <= maxLength ? caption : undefined;
+  }
 
   return (
     <View style={[styles.card, isCheapest && styles.cheapestCard]}>
@@ -82,7 +91,14 @@ export function ItemRow({
           style={styles.name}
         />
         <View style={[styles.outcome, isLargeText && styles.stackedOutcome]}>
-          {isCheapest && <Badge label="Cheapest" isAccented />}
+          {isCheapest &&
+            (isNarrow ? (
+              <View accessible role="img" aria-label="Cheapest">
+                <Icon icon={Check} size={17} color="accent" />
+              </View>
+            ) : (
+              <Badge label="Cheapest" isAccented />
+            ))}
           {comparedItem && (
             <Text
               variant="label"
@@ -105,12 +121,17 @@ export function ItemRow({
         )}
       </View>
       <View style={[styles.cells, !isLargeText && styles.inlineCells]}>
-        <NumberCell {...cellProps} field={priceField} label={`${label} price`} caption="Price" />
+        <NumberCell
+          {...cellProps}
+          field={priceField}
+          label={`${label} price`}
+          caption={getCaption('Price', item.price)}
+        />
         <NumberCell
           {...cellProps}
           field={quantityField}
           label={`${label} quantity`}
-          caption="Qty"
+          caption={getCaption('Qty', item.quantity)}
         />
         <Pressable
           role="button"
@@ -121,7 +142,7 @@ export function ItemRow({
           {({ pressed }) => (
             <>
               {pressed && <PressedOverlay borderRadius={radius.sm} />}
-              <Text size={isCompact ? 14 : 16} weight={500}>
+              <Text size={isNarrow ? 14 : 16} weight={500}>
                 {unit?.symbol ?? 'each'}
               </Text>
               <Icon icon={ChevronsUpDown} size={15} color="textSecondary" />

@@ -9,6 +9,13 @@ import type { ComparedItem } from './evaluateBestBuy';
 /** The header keeps its height, so it compares only the cheapest few. */
 const MAX_BAR_COUNT = 3;
 
+/** A caption line and the gap above it. */
+const ROW_HEIGHT = 22;
+
+export function getPriceBarsHeight(itemCount: number): number {
+  return ROW_HEIGHT * Math.min(itemCount, MAX_BAR_COUNT);
+}
+
 export function PriceBars({ items }: { items: readonly ComparedItem[] }): ReactNode {
   const highestPrice = Math.max(...items.map((item) => item.unitPrice));
   const shownItems = [...items]

@@ -98,7 +98,7 @@ export function evaluateBestBuy(
     return {
       caption: INCOMPLETE_CAPTION,
       result: null,
-      prompt: 'Enter a price and a quantity for two items to compare them.',
+      prompt: 'Enter the price and quantity of two items.',
     };
   }
 

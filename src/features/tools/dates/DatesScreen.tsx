@@ -130,9 +130,7 @@ export function DatesScreen(): ReactNode {
           )}
         </ListGroup>
       )}
-      {isBetweenMode && (
-        <Footnote text="The later date isn’t counted. Weekdays are Monday to Friday, holidays included." />
-      )}
+      {isBetweenMode && <Footnote text="The later date itself isn’t counted." />}
     </ToolLayout>
   );
 }

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
-  month: { flexGrow: 1, minWidth: '21%' },
+  month: { flexGrow: 1, flexBasis: '21%' },
 });

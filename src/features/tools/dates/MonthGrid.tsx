@@ -137,11 +137,12 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     top: (sizes.touchTarget - DAY_DIAMETER) / 2,
     height: DAY_DIAMETER,
-    width: '50%',
+
     backgroundColor: colors.accentSubtle,
   },
-  leftBand: { left: 0 },
-  rightBand: { right: 0 },
+  // The bands of neighboring days overlap, or a seam shows at fractional cell widths.
+  leftBand: { left: -1, right: '50%' },
+  rightBand: { left: '50%', right: 0 },
   day: {
     width: DAY_DIAMETER,
     height: DAY_DIAMETER,

@@ -64,7 +64,7 @@ export function DiscountTaxMarginScreen(): ReactNode {
             {...bindField('price')}
           />
           <NumberField label="Discount" suffix="%" {...bindField('discountPercent')} />
-          <NumberField label="Sales tax" suffix="%" placeholder="0" {...bindField('taxPercent')} />
+          <NumberField label="Sales tax" suffix="%" {...bindField('taxPercent')} />
         </ListGroup>
       )}
       {inputs.mode === 'tax' && (

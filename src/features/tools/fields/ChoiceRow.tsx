@@ -32,7 +32,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  // On a shared line the label takes most of the free width; on its own line the control fills it.
-  label: { flexGrow: 3, paddingHorizontal: spacing.sm, paddingVertical: 6 },
+  label: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: 6 },
   control: { flexGrow: 1, flexShrink: 1 },
 });

@@ -195,5 +195,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   name: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinking: { flexShrink: 1 },
-  preview: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  preview: { flexShrink: 1, marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 }));

@@ -42,7 +42,8 @@ export class FormReader {
       this.firstMissingNoun ??= rule.noun;
       return null;
     }
-    const parsed = parseNumberInput(text, {
+    const numberText = rule.unitPattern ? text.replace(rule.unitPattern, '') : text;
+    const parsed = parseNumberInput(numberText, {
       decimalSeparator: '.',
       isPercentField: rule.isPercent,
       context: this.context.evaluationContext,
@@ -56,7 +57,8 @@ export class FormReader {
       this.addError(fieldName, rule.noun, message);
       return null;
     }
-    if (NAME_PATTERN.test(text)) this.resolvedTexts[fieldName] = toInputText(parsed.value, '.');
+    if (NAME_PATTERN.test(numberText))
+      this.resolvedTexts[fieldName] = toInputText(parsed.value, '.');
     return parsed;
   }
 

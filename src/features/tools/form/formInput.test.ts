@@ -209,3 +209,13 @@ describe.each(FORMS)('$title', ({ toolId, fields, evaluateFields }) => {
     );
   });
 });
+
+it('ignores the unit words of a pasted rate and term', () => {
+  const inputs = parseToolInputs('loan', {
+    principal: '200000',
+    annualRatePercent: '6% APR',
+    years: '30 years',
+  });
+
+  expect(evaluateLoan(inputs, createToolContext()).result.text).toBe('1,199.10');
+});

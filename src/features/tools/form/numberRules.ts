@@ -8,9 +8,14 @@ export interface NumberRule {
   validate?: (value: Rational) => string | null;
   /** When true, "6 %" is 6 and not 0.06. */
   isPercent?: boolean;
+  /** Matches the field's own unit at the end of pasted text, as in "30 years". */
+  unitPattern?: RegExp;
   /** Makes the field optional. */
   emptyValue?: Rational;
 }
+
+export const YEARS_PATTERN = /(?<=\d\s?)(years?|yrs?)\.?\s*$/i;
+const PERCENT_WORDS_PATTERN = /(?<=[\d%]\s?)(per ?cent|apr|p\.a\.)\s*$/i;
 
 /** Keeps every amount within the digits that compounding guarantees. */
 const MAX_AMOUNT = Rational.of(10n ** 15n);
@@ -37,6 +42,7 @@ export function createPercentRule(noun: string, min: number, max: number): Numbe
   return {
     noun,
     isPercent: true,
+    unitPattern: PERCENT_WORDS_PATTERN,
     validate: (value) => (isInRange(value, min, max) ? null : message),
   };
 }

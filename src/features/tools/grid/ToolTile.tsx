@@ -7,6 +7,7 @@ import { getToolTitle, type ToolId } from '../../../tool-catalog';
 import { ToolIllustration } from './ToolIllustration';
 
 const TABLET_SCALE = 1.3;
+const WIDTH_PER_FONT_POINT = 27;
 
 interface ToolTileProps {
   toolId: ToolId;
@@ -15,9 +16,10 @@ interface ToolTileProps {
 
 export function ToolTile({ toolId, onPress }: ToolTileProps): ReactNode {
   const styles = useStyles();
-  const { isCompact, isTablet } = useLayout();
+  const { isCompact, isTablet, width } = useLayout();
   const title = getToolTitle(toolId);
-  const phoneFontSize = isCompact ? 12 : 14;
+  // The longest word of a title must fit a tile that is a third of the screen wide.
+  const phoneFontSize = isCompact ? 12 : Math.min(14, Math.floor(width / WIDTH_PER_FONT_POINT));
   return (
     <Pressable
       role="button"
@@ -50,7 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     gap: spacing.xs,
     paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm - 1,
     paddingVertical: spacing.md,
     borderRadius: radius.xl,
     backgroundColor: colors.surfaceRaised,

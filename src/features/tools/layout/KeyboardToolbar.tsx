@@ -7,15 +7,15 @@ import { Keyboard, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Button, IconButton } from '../../../components/controls';
+import { SaveButton } from '../../../components/history/SaveButton';
 import { createThemedStyles, sizes, spacing, useLayout } from '../../../theme';
 import { type FieldController, useActiveFieldActions } from '../fields/activeField';
 import { SymbolRow } from '../fields/SymbolRow';
-import { SaveButton } from './SaveButton';
 import type { ToolSave } from './useToolSave';
 
 export const TOOLBAR_HEIGHT = sizes.row;
 
-const OPERATOR_SYMBOLS = ['±', '+', '−', '×', '÷', '(', ')', '%'];
+const OPERATOR_SYMBOLS = ['±', '+', '−', '×', '÷', '%'];
 const FULL_SAVE_LABEL_MIN_WIDTH = 375;
 
 interface KeyboardToolbarProps {

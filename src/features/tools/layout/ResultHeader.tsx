@@ -37,6 +37,8 @@ export interface ResultHeaderProps {
   accessory?: ReactNode;
   /** Drawn between the result and the statistics. */
   chart?: ReactNode;
+  /** Drawn under the prompt, in place of a tall chart. */
+  emptyChart?: ReactNode;
   /** The usual height of the note, chart and statistics, which the prompt keeps too. */
   detailHeight?: number;
 }
@@ -91,10 +93,12 @@ export function ResultHeader({
   renderResult,
   accessory,
   chart,
+  emptyChart,
   detailHeight = DEFAULT_DETAIL_HEIGHT,
 }: ResultHeaderProps): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useLayout();
+  const { isCompact: isCompactWindow, isLandscape } = useLayout();
+  const isCompact = isCompactWindow && !isLandscape;
   const { caption, result, prompt } = evaluation;
   const note = result ? result.note : prompt;
   const size = isCompact ? COMPACT_RESULT_FONT_SIZE : RESULT_FONT_SIZE;
@@ -133,7 +137,7 @@ export function ResultHeader({
             {note}
           </Text>
         ) : null}
-        {result && chart}
+        {result ? chart : emptyChart}
         {result?.statistics && <StatisticRow statistics={result.statistics} />}
       </View>
     </View>
@@ -190,7 +194,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.lg + 2,
   },
   compactHeader: {
-    gap: spacing.sm + 2,
     paddingHorizontal: spacing.lg,
     paddingTop: 0,
     paddingBottom: spacing.md,

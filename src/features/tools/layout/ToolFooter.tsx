@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SaveButton } from '../../../components/history/SaveButton';
 import { sizes, spacing, useLayout } from '../../../theme';
 import { useActiveField } from '../fields/activeField';
 import { KeyboardToolbar } from './KeyboardToolbar';
-import { SaveButton } from './SaveButton';
 import type { ToolSave } from './useToolSave';
 
 /** The Save button, which gives way to the keyboard toolbar while a field is focused. */

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
 import { fillFields, getField, getResult } from '../../../../test/toolActions';
@@ -166,4 +167,36 @@ it('reads and shows a decimal comma where the locale uses one', async () => {
   await user.type(getField('Bill'), '2000,4');
 
   expect(getResult('Each of 2 pays: 1.150,23')).toBeOnTheScreen();
+});
+
+describe('with the keyboard open', () => {
+  const selectClosedState = jest.mocked(useKeyboardState).getMockImplementation();
+  beforeEach(() =>
+    jest
+      .mocked(useKeyboardState)
+      .mockImplementation((select) => select({ isVisible: true, height: 320 })),
+  );
+  afterEach(() => jest.mocked(useKeyboardState).mockImplementation(selectClosedState));
+
+  it('collapses the result on a small screen', async () => {
+    await renderApp({ route, window: { width: 320, height: 568 } });
+
+    fillFields({ Bill: '86' });
+
+    expect(screen.queryByText('Total')).not.toBeOnTheScreen();
+  });
+
+  it('keeps the result expanded while three rows fit', async () => {
+    await renderApp({ route });
+
+    fillFields({ Bill: '86' });
+
+    expect(screen.getByText('Total')).toBeOnTheScreen();
+  });
+});
+
+it('replaces a segmented control with a picker at large text', async () => {
+  await renderApp({ route, window: { fontScale: 1.5 } });
+
+  expect(screen.getByRole('button', { name: 'Tip, 15%' })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { SaveAction } from '../../../components/history/SaveButton';
 import { useAnnouncement } from '../../../components/structure';
 import { useSaveHistoryEntry } from '../../../state/history/useSaveHistoryEntry';
 import { useToolInputs } from '../../../state/tool-inputs/useToolInputs';
@@ -7,11 +8,8 @@ import { useHaptics } from '../../../state/useHaptics';
 import { TOOL_CATALOG, type ToolId } from '../../../tool-catalog';
 import type { ToolEvaluation } from '../form/toolEvaluation';
 
-export interface ToolSave {
-  /** "saved" lasts until the inputs or the result change. */
-  status: 'disabled' | 'ready' | 'saving' | 'saved';
-  saveResult: () => void;
-}
+/** Its status stays "saved" until the inputs or the result change. */
+export type ToolSave = SaveAction;
 
 interface SaveAttempt {
   inputs: object;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { StackedBarChart } from '../../../components/charts/StackedBarChart';
 import { Text } from '../../../components/controls';
 import { LegendLabel } from '../../../components/tools/LegendLabel';
-import { formatMoney } from '../../../engine';
+import { formatInteger } from '../../../engine';
 import { fromCents, type LoanYear } from '../../../math/finance';
 import { useFormatOptions } from '../../../state/settings/useSettings';
 import { createThemedStyles, radius, spacing } from '../../../theme';
@@ -30,11 +30,12 @@ export const LoanChart = memo(function LoanChart({
   const options = useFormatOptions();
   const selectedYear = selectedIndex === null ? undefined : years.at(selectedIndex);
 
+  /** Whole amounts keep the tooltip on one line; the table has the cents. */
   function describeYear(index: number): string[] {
     const { principalCents, interestCents } = years[index];
     return [
-      `Principal ${formatMoney(fromCents(principalCents), options)}`,
-      `Interest ${formatMoney(fromCents(interestCents), options)}`,
+      `Principal ${formatInteger(fromCents(principalCents).round(), options)}`,
+      `Interest ${formatInteger(fromCents(interestCents).round(), options)}`,
     ];
   }
 
@@ -68,7 +69,7 @@ export const LoanChart = memo(function LoanChart({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  bare: { paddingHorizontal: spacing.lg },
+  bare: { paddingHorizontal: spacing.xxl },
   card: {
     gap: spacing.sm,
     padding: spacing.lg,

@@ -46,12 +46,8 @@ export function LoanScreen(): ReactNode {
         <NumberField label="Loan amount" {...bindField('principal')} />
         <NumberField label="Annual rate" suffix="%" {...bindField('annualRatePercent')} />
         <NumberField label="Term" suffix="years" {...bindField('years')} />
-        {areOptionsShown && (
-          <NumberField label="Down payment" placeholder="0" {...bindField('downPayment')} />
-        )}
-        {areOptionsShown && (
-          <NumberField label="Extra each month" placeholder="0" {...bindField('extraPayment')} />
-        )}
+        {areOptionsShown && <NumberField label="Down payment" {...bindField('downPayment')} />}
+        {areOptionsShown && <NumberField label="Extra each month" {...bindField('extraPayment')} />}
         {!areOptionsShown && (
           <ListRow
             icon={Plus}

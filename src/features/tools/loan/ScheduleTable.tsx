@@ -14,7 +14,7 @@ import type { YearSelection } from './LoanChart';
 
 const COLUMN_TITLES = ['Principal', 'Interest', 'Balance'];
 const YEAR_COLUMN_WIDTH = 34;
-const MAX_FONT_SIZE = 15;
+const MAX_FONT_SIZE = 14;
 /** Below this size the amounts of a year are stacked instead. */
 const MIN_FONT_SIZE = 11;
 

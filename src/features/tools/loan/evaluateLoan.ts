@@ -14,6 +14,7 @@ import {
   isInRange,
   makeOptional,
   type NumberRule,
+  YEARS_PATTERN,
 } from '../form/numberRules';
 import type { DetailRow, SplitResult, ToolContext, ToolEvaluation } from '../form/toolEvaluation';
 import { formatCount, formatInput } from '../form/wording';
@@ -26,6 +27,7 @@ const DOWN_PAYMENT_RULE = makeOptional(createAmountRule('down payment'));
 const EXTRA_PAYMENT_RULE = makeOptional(createAmountRule('extra payment'));
 const TERM_RULE: NumberRule = {
   noun: 'term',
+  unitPattern: YEARS_PATTERN,
   validate: (years) => {
     if (!isInRange(years, 1, MAX_LOAN_YEARS))
       return `Enter a term from 1 to ${MAX_LOAN_YEARS} years.`;

@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { AreaChart } from '../../../components/charts/AreaChart';
 import { SegmentedControl } from '../../../components/controls';
 import { ListGroup } from '../../../components/structure';
-import { formatMoney, Rational } from '../../../engine';
-import { sampleSavings, type SavingsPlan } from '../../../math/finance';
-import { useFormatOptions } from '../../../state/settings/useSettings';
 import { useLayout } from '../../../theme';
 import { NumberField } from '../fields/NumberField';
 import { OptionPickerRow } from '../fields/PickerRow';
@@ -15,6 +11,7 @@ import { Footnote } from '../layout/Footnote';
 import { ToolLayout } from '../layout/ToolLayout';
 import { COMPOUNDING_OPTIONS, COMPOUNDING_WORDS } from './compoundingOptions';
 import { evaluateSavings } from './evaluateSavings';
+import { EmptySavingsChart, SavingsChart } from './SavingsChart';
 
 const MODE_OPTIONS = [
   { value: 'future-value', label: 'Future value' },
@@ -22,31 +19,10 @@ const MODE_OPTIONS = [
   { value: 'growth-rate', label: 'Growth rate' },
 ] as const;
 
-const CHART_INTERVAL_COUNT = 40;
-const CHART_HEIGHT = 132;
+const CHART_HEIGHT = 120;
 const SMALL_SCREEN_CHART_HEIGHT = 72;
 /** One row of statistics and the gap above it. */
 const STATISTICS_HEIGHT = 52;
-
-function SavingsChart({ plan, height }: { plan: SavingsPlan; height: number }): ReactNode {
-  const options = useFormatOptions();
-  const points = sampleSavings(plan, CHART_INTERVAL_COUNT);
-  const [startText, halfwayText] = [0, CHART_INTERVAL_COUNT / 2].map((index) =>
-    formatMoney(Rational.fromNumber(points[index].balance), options),
-  );
-  return (
-    <AreaChart
-      points={points.map(({ balance, contributions }) => ({
-        primaryValue: contributions,
-        secondaryValue: balance - contributions,
-      }))}
-      xMax={plan.years.toNumber()}
-      formatTick={(year) => (year === 0 ? 'Now' : `${year} yr`)}
-      summary={`Balance over time: ${startText} now, and ${halfwayText} halfway.`}
-      style={{ height }}
-    />
-  );
-}
 
 export function SavingsScreen(): ReactNode {
   const { inputs, updateInputs, evaluation, bindField } = useTool('savings', evaluateSavings);
@@ -62,6 +38,7 @@ export function SavingsScreen(): ReactNode {
       toolId="savings"
       evaluation={evaluation}
       chart={plan && <SavingsChart plan={plan} height={chartHeight} />}
+      emptyChart={!isGrowthMode && <EmptySavingsChart height={chartHeight} />}
       detailHeight={isGrowthMode ? undefined : chartHeight + STATISTICS_HEIGHT}
     >
       <SegmentedControl
@@ -79,13 +56,9 @@ export function SavingsScreen(): ReactNode {
       ) : (
         <ListGroup key="plan">
           {inputs.mode === 'goal' && <NumberField label="Goal" {...bindField('goal')} />}
-          <NumberField label="Starting amount" placeholder="0" {...bindField('principal')} />
+          <NumberField label="Starting amount" {...bindField('principal')} />
           {inputs.mode === 'future-value' && (
-            <NumberField
-              label={`${adjective} deposit`}
-              placeholder="0"
-              {...bindField('depositPerPeriod')}
-            />
+            <NumberField label={`${adjective} deposit`} {...bindField('depositPerPeriod')} />
           )}
           <NumberField label="Annual rate" suffix="%" {...bindField('annualRatePercent')} />
           <NumberField label="Time" suffix="years" {...bindField('years')} />
@@ -97,11 +70,7 @@ export function SavingsScreen(): ReactNode {
           />
         </ListGroup>
       )}
-      {!isGrowthMode && (
-        <Footnote
-          text={`Interest is added, and deposits are made, at the end of each ${period}.`}
-        />
-      )}
+      {!isGrowthMode && <Footnote text={`Deposits are made at the end of each ${period}.`} />}
       <DetailList title="How it’s solved" rows={evaluation.result?.steps} />
     </ToolLayout>
   );

@@ -17,6 +17,7 @@ import {
   isInRange,
   makeOptional,
   type NumberRule,
+  YEARS_PATTERN,
 } from '../form/numberRules';
 import type { DetailRow, ToolContext, ToolEvaluation } from '../form/toolEvaluation';
 import {
@@ -38,6 +39,7 @@ const START_VALUE_RULE = createAmountRule('start value', { isPositive: true });
 const END_VALUE_RULE = createAmountRule('end value');
 const TIME_RULE: NumberRule = {
   noun: 'time',
+  unitPattern: YEARS_PATTERN,
   validate: (years) =>
     !years.isZero() && isInRange(years, 0, MAX_SAVINGS_YEARS)
       ? null
@@ -124,6 +126,8 @@ function evaluatePlan(inputs: Inputs, form: FormReader, options: FormatOptions):
       statistics: [
         { ...contributionRow, swatch: 'accent' },
         { ...interestRow, swatch: 'chartMuted' },
+        // The deposit rounds to cents, so the balance can differ slightly from the goal.
+        ...(goal ? [{ label: 'Final balance', value: formatMoney(futureValue, options) }] : []),
       ],
       plan,
       record: {
@@ -187,7 +191,7 @@ function evaluateGrowthRate(inputs: Inputs, form: FormReader, options: FormatOpt
         },
         {
           label: 'Per year',
-          value: `${formatInput(ratio, options)}^(1 ÷ ${formatInput(years, options)}) − 1 ${formatPercentEquality(growth.value, options)}`,
+          value: `${formatInput(ratio, options)}^(1/${formatInput(years, options)}) − 1 ${formatPercentEquality(growth.value, options)}`,
         },
       ],
       record: {

@@ -7,7 +7,8 @@ import { sizes, spacing, useLayout } from '../../../theme';
 import { NumberCell } from '../fields/NumberCell';
 import { type FieldBinding, useNumberField } from '../fields/useToolField';
 
-const CELL_WIDTH = 76;
+const DIGIT_WIDTH = 13;
+const MAX_CELL_WIDTH = 96;
 
 interface PeopleFieldProps extends FieldBinding {
   /** What the buttons step from: null while the text is empty or invalid. */
@@ -18,6 +19,10 @@ interface PeopleFieldProps extends FieldBinding {
 export function PeopleField({ peopleCount, ...binding }: PeopleFieldProps): ReactNode {
   const { fontScale } = useLayout();
   const field = useNumberField(binding);
+  const cellWidth = Math.min(
+    MAX_CELL_WIDTH,
+    sizes.touchTarget + DIGIT_WIDTH * Math.max(0, binding.value.length - 2),
+  );
   return (
     <View>
       <View style={styles.row}>
@@ -35,7 +40,7 @@ export function PeopleField({ peopleCount, ...binding }: PeopleFieldProps): Reac
             align="center"
             fontSize={20}
             isPlain
-            style={{ width: CELL_WIDTH * Math.max(1, fontScale) }}
+            style={{ width: cellWidth * Math.max(1, fontScale) }}
           />
         </Stepper>
       </View>

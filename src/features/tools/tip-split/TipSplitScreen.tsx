@@ -34,7 +34,7 @@ export function TipSplitScreen(): ReactNode {
   return (
     <ToolLayout toolId="tip-split" evaluation={evaluation}>
       <ListGroup>
-        <NumberField label="Bill" {...bindField('bill')} />
+        <NumberField label="Bill" autoFocus={inputs.bill === ''} {...bindField('bill')} />
         <ChoiceRow
           label="Tip"
           options={TIP_OPTIONS}
@@ -45,7 +45,6 @@ export function TipSplitScreen(): ReactNode {
           <NumberField
             label="Custom tip"
             suffix="%"
-            placeholder="0"
             autoFocus={typedTip !== null}
             {...bindField('tipPercent')}
             onChangeText={(text) => updateTip(text, true)}

@@ -89,7 +89,6 @@ export function UnitConverterScreen(): ReactNode {
           <NumberField
             label={`Plus ${minorUnit.pluralName.toLowerCase()}`}
             suffix={minorUnit.symbol}
-            placeholder="0"
             {...bindField('minorValue')}
             value={inputs.minorValue}
           />

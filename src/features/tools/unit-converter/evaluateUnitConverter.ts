@@ -3,12 +3,14 @@ import {
   getSign,
   Rational,
   serializeValue,
+  toNumber,
   type FormatOptions,
   type Value,
 } from '../../../engine';
 import {
   convertMeasurements,
   convertUnit,
+  getBaseFactor,
   getCategoryUnits,
   getMinorUnit,
   getUnit,
@@ -21,9 +23,11 @@ import {
 import { FormReader } from '../form/FormReader';
 import { makeOptional, type NumberRule } from '../form/numberRules';
 import type { DetailRow, ToolContext, ToolEvaluation } from '../form/toolEvaluation';
-import { formatEquality, formatInput } from '../form/wording';
+import { formatApproximation, formatEquality, formatInput } from '../form/wording';
 import { applyWrittenUnits, type ConverterInputs } from './converterInputs';
 
+/** Each category lists its common units first. */
+const COMMON_UNIT_COUNT = 9;
 const RELATED_UNIT_COUNT = 4;
 const MAX_MINOR_DECIMAL_PLACES = 2;
 
@@ -107,6 +111,19 @@ function formatRate(fromUnit: Unit, toUnit: Unit, options: FormatOptions): strin
   return `${appendSymbol(reference.toString(), fromUnit)} ${appendSymbol(formatEquality(conversion.value, options), toUnit)}`;
 }
 
+/** Returns the common units that are closest in size to fromUnit. */
+function listRelatedUnits(fromUnit: Unit, toUnit: Unit): Unit[] {
+  const getLogFactor = (unit: Unit): number => Math.log(toNumber(getBaseFactor(unit)));
+  const fromLogFactor = getLogFactor(fromUnit);
+  return getCategoryUnits(fromUnit.category)
+    .slice(0, COMMON_UNIT_COUNT)
+    .filter((unit) => unit !== fromUnit && unit !== toUnit)
+    .map((unit) => ({ unit, distance: Math.abs(getLogFactor(unit) - fromLogFactor) }))
+    .sort((first, second) => first.distance - second.distance)
+    .slice(0, RELATED_UNIT_COUNT)
+    .map(({ unit }) => unit);
+}
+
 export function evaluateUnitConverter(
   enteredInputs: ConverterInputs,
   context: ToolContext,
@@ -124,13 +141,11 @@ export function evaluateUnitConverter(
 
   const formatValueIn = (unit: Unit): string => {
     const other = convertMeasurements(measurements, unit);
-    return other.ok ? formatValue(other.value, options).text : '';
+    return other.ok ? formatApproximation(other.value, options) : '';
   };
   const sourceText = formatMeasurements(measurements, options);
   const compoundText = formatCompoundValue(conversion.value, toUnit, options);
-  const relatedUnits = getCategoryUnits(fromUnit.category)
-    .filter((unit) => unit !== fromUnit && unit !== toUnit)
-    .slice(0, RELATED_UNIT_COUNT);
+  const relatedUnits = listRelatedUnits(fromUnit, toUnit);
   const { text, isRounded } = formatValue(conversion.value, options);
 
   return {
