@@ -15,8 +15,12 @@ const TRANSFORMED_PACKAGES = [
 const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`];
 const roots = ['src', 'training', 'scripts', 'plugins', 'test'].map((name) => `<rootDir>/${name}`);
 
+// Jest matches this subpath against the wrong wildcard of the package's exports map.
+const moduleNameMapper = { '^chrono-node/en$': require.resolve('chrono-node/en') };
+
 const nodeProject = {
   roots,
+  moduleNameMapper,
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns,
 };
@@ -27,6 +31,7 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots,
+    moduleNameMapper,
     testMatch: ['**/*.test.tsx'],
     testEnvironment: '<rootDir>/test/jest/screenEnvironment.js',
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

@@ -19,7 +19,8 @@ export default defineConfig({
     isMobile: true,
     locale: 'en-US',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, software compositing is much faster than an emulated one.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu-compositing'] },
   },
   projects: [
     { name: 'preview', testDir: 'e2e/preview' },

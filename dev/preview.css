@@ -7,6 +7,7 @@
 body {
   user-select: none;
   -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
 }
 
 input,

@@ -2,14 +2,6 @@ import type { Page } from '@playwright/test';
 
 import { tapButton } from './actions';
 
-/** Fills each field, by its label, and leaves the last one. */
-export async function fillFields(page: Page, texts: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(texts)) {
-    await page.getByRole('textbox', { name: label, exact: true }).fill(text);
-  }
-  await tapButton(page, 'Done');
-}
-
 export async function plotFunctions(page: Page, texts: string[]): Promise<void> {
   for (const [index, text] of texts.entries()) {
     if (index > 0) await tapButton(page, 'Add function');

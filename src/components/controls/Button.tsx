@@ -48,6 +48,7 @@ export function Button({
   const isShort = isSmall || isCompact;
   const borderRadius = isShort ? radius.md : radius.lg;
   const minHeight = isShort ? sizes.touchTarget : sizes.row;
+  const paddingHorizontal = isShort ? spacing.md : spacing.lg;
 
   return (
     <Pressable
@@ -55,7 +56,11 @@ export function Button({
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, { backgroundColor, borderRadius, minHeight }, style]}
+      style={[
+        styles.button,
+        { backgroundColor, borderRadius, minHeight, paddingHorizontal },
+        style,
+      ]}
     >
       {({ pressed }) => (
         <>
@@ -83,7 +88,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
   label: { flexShrink: 1 },
