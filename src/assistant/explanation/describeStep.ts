@@ -8,6 +8,7 @@ export function describeStep(step: Step, operandNames: string[]): string {
   const [first, second] = operandNames;
   switch (step.operation) {
     case 'add':
+      if (second === 'that') return `add that to ${first}`;
       return first === 'that' ? `add ${second} to that` : `add ${first} and ${second}`;
     case 'subtract':
       return `take ${second} away from ${first}`;
@@ -47,7 +48,7 @@ function describeFunction(functionName: string, operandNames: string[]): string 
     case 'ceil':
       return `round ${first} up to the next whole number`;
     case 'round':
-      return `round ${first} to ${second ? `the given decimal places` : 'the nearest whole number'}`;
+      return `round ${first} to ${second ? 'the decimal places asked for' : 'the nearest whole number'}`;
     case 'abs':
       return `take the size of ${first}, without its sign`;
     case 'root':

@@ -1,138 +1,106 @@
 import {
-  formatNumber,
   formatStep,
   formatValue,
-  toNumber,
+  getStepSource,
+  Rational,
+  toDecimalText,
+  toValue,
   type FormatOptions,
   type Step,
   type Value,
 } from '../../engine';
-import { capitalize, isPlural } from '../labels/words';
+import { capitalize } from '../labels/words';
 import { describeStep } from './describeStep';
-
-/** A number from the question, and what the question calls it. */
-export interface NamedValue {
-  value: number;
-  /** "red apples" or "Fred’s pumpkins", with no article. */
-  noun: string;
-  role?: string;
-}
-
-/** An operand is a named value, the result of an earlier step, or a plain number. */
-interface Operand {
-  value: Value;
-  namedValue?: NamedValue;
-  sourceStepIndex?: number;
-}
+import {
+  resolveOperands,
+  type NamedValue,
+  type Operand,
+  type ResolvedStep,
+} from './resolveOperands';
 
 /** A longer calculation is explained by its first steps and its last. */
 const MAX_STEP_COUNT = 12;
+/** A reader follows 1/3 more easily than its decimal, but not 241/240. */
+const MAX_DENOMINATOR_DIGIT_COUNT = 2;
+const OPERAND_DIGIT_COUNT = 7;
 const MIDDLE_CONNECTIVES = ['Then', 'Next'];
 
 /** Returns one paragraph a step, each with an instruction and its equation in bold. */
 export function explainSteps(
-  allSteps: Step[],
+  steps: Step[],
   namedValues: NamedValue[],
   options: FormatOptions,
 ): string[] {
-  const steps = allSteps.filter((step) => !isSignedLiteral(step));
-  const operandsByStep = resolveOperands(steps, namedValues);
+  const resolvedSteps = resolveOperands(steps, namedValues).filter(isWorthExplaining);
 
-  function explainStep(index: number): string {
-    const step = steps[index];
-    const operands = operandsByStep[index];
-    const names = operands.map((operand, position) =>
-      nameOperand(operand, position, index, step, options),
-    );
-    const instruction =
-      describePurchaseStep(step, operands, operandsByStep) ?? describeStep(step, names);
-    const sentence = `${getConnective(index, steps.length)} ${instruction}`.trim();
+  function explainStep(resolvedStep: ResolvedStep): string {
+    const { step, operands } = resolvedStep;
+    const index = resolvedSteps.indexOf(resolvedStep);
+    const names = operands.map((operand, operandIndex) => {
+      const isPercent =
+        step.operation === 'percent' || (step.operation.endsWith('_percent') && operandIndex === 1);
+      const isPreviousResult = index > 0 && operand.source === resolvedSteps[index - 1];
+      return isPreviousResult ? 'that' : nameOperand(operand, isPercent, options);
+    });
+    const instruction = describePurchaseStep(resolvedStep) ?? describeStep(step, names);
+    const sentence = `${getConnective(index, resolvedSteps.length)} ${instruction}`.trim();
     return `${capitalize(sentence)}: **${formatEquation(step, options)}**.`;
   }
 
-  if (steps.length <= MAX_STEP_COUNT) return steps.map((_, index) => explainStep(index));
-  const firstIndexes = Array.from({ length: MAX_STEP_COUNT - 2 }, (_, index) => index);
-  const omittedCount = steps.length - firstIndexes.length - 1;
+  if (resolvedSteps.length <= MAX_STEP_COUNT) return resolvedSteps.map(explainStep);
+  const firstSteps = resolvedSteps.slice(0, MAX_STEP_COUNT - 2);
   return [
-    ...firstIndexes.map(explainStep),
-    `Carry on in the same way for ${omittedCount} more steps.`,
-    explainStep(steps.length - 1),
+    ...firstSteps.map(explainStep),
+    `Carry on in the same way for ${resolvedSteps.length - firstSteps.length - 1} more steps.`,
+    explainStep(resolvedSteps[resolvedSteps.length - 1]),
   ];
 }
 
-/** The sign of -5 is a step to the engine, but not to a reader. */
-function isSignedLiteral({ operation, isParenthesized }: Step): boolean {
-  return operation === 'negate' && isParenthesized;
-}
-
-/** Steps come in evaluation order, so the results that a step uses are on top of a stack. */
-function resolveOperands(steps: Step[], namedValues: NamedValue[]): Operand[][] {
-  const pendingStepIndexes: number[] = [];
-  const usedValues = new Set<NamedValue>();
-
-  function findNamedValue(value: Value): NamedValue | undefined {
-    const matches = namedValues.filter((named) => named.value === toNumber(value));
-    const namedValue = matches.find((match) => !usedValues.has(match)) ?? matches[0];
-    usedValues.add(namedValue);
-    return namedValue;
-  }
-
-  return steps.map((step, stepIndex) => {
-    const operands: Operand[] = step.operands.map((value) => ({ value }));
-    for (const operand of [...operands].reverse()) {
-      const pendingStep: Step | undefined =
-        steps[pendingStepIndexes[pendingStepIndexes.length - 1]];
-      if (pendingStep && toNumber(pendingStep.result) === toNumber(operand.value)) {
-        operand.sourceStepIndex = pendingStepIndexes.pop();
-      }
-    }
-    pendingStepIndexes.push(stepIndex);
-    return operands.map((operand) =>
-      operand.sourceStepIndex === undefined
-        ? { ...operand, namedValue: findNamedValue(operand.value) }
-        : operand,
-    );
-  });
+/** Leaves out a percent that a later step uses, and a step that was explained already. */
+function isWorthExplaining(
+  { step }: ResolvedStep,
+  index: number,
+  resolvedSteps: ResolvedStep[],
+): boolean {
+  if (index === resolvedSteps.length - 1) return true;
+  if (step.operation === 'percent') return false;
+  const source = getStepSource(step);
+  return !resolvedSteps
+    .slice(0, Math.min(index, MAX_STEP_COUNT))
+    .some((earlier) => getStepSource(earlier.step) === source);
 }
 
 function nameOperand(
-  operand: Operand,
-  position: number,
-  stepIndex: number,
-  { operation }: Step,
+  { value, namedValue, source }: Operand,
+  isPercent: boolean,
   options: FormatOptions,
 ): string {
-  if (operand.sourceStepIndex === stepIndex - 1) return 'that';
-  const isPercent = operation === 'percent' || (operation.endsWith('_percent') && position === 1);
-  if (!operand.namedValue) return formatNumber(operand.value, options) + (isPercent ? '%' : '');
+  if (source?.step.operation === 'percent')
+    return `${nameOperand(source.operands[0], true, options)} as a decimal`;
+  const numberText = formatOperand(value, options);
+  if (!namedValue) return isPercent ? `${numberText}%` : numberText;
 
-  const { noun } = operand.namedValue;
-  if (/^(my|our|your) /.test(noun)) return noun.replace(/^\w+/, 'your');
-  if (/^[A-Z]\S*’s /.test(noun)) return noun;
-  const isCount = isPlural(noun.split(' ')[0]) && !noun.includes(' per ');
-  const isFactor = operation === 'multiply' || (operation === 'divide' && position === 1);
-  return isCount && isFactor ? `the number of ${noun}` : `the ${noun}`;
+  const [, determiner = 'the', noun] =
+    /^(?:(my|our|your|[A-Z]\S*’s?) )?(.*)$/.exec(namedValue.noun) ?? [];
+  const readerDeterminer = ['my', 'our'].includes(determiner) ? 'your' : determiner;
+  return namedValue.isCount
+    ? `${readerDeterminer} ${numberText} ${noun}`
+    : `${readerDeterminer} ${noun}`;
 }
 
 /** Says why, for the steps that the roles quantity, price and payment identify. */
-function describePurchaseStep(
-  step: Step,
-  operands: Operand[],
-  operandsByStep: Operand[][],
-): string | null {
+function describePurchaseStep({ step, operands }: ResolvedStep): string | null {
   const findRole = (list: Operand[], role: string): NamedValue | undefined =>
     list.find(({ namedValue }) => namedValue?.role === role)?.namedValue;
 
   const quantity = findRole(operands, 'quantity');
   if (step.operation === 'multiply' && quantity && findRole(operands, 'price')) {
-    return `find the cost of the ${quantity.noun}, which is how many there are times the price of one`;
+    return `find what the ${quantity.noun} cost, by multiplying how many there are by the price of one`;
   }
   const [minuend, subtrahend] = operands;
   if (step.operation !== 'subtract' || minuend.namedValue?.role !== 'payment') return null;
-  const costOperands = operandsByStep[subtrahend.sourceStepIndex ?? -1] ?? [subtrahend];
-  return findRole(costOperands, 'price')
-    ? 'take the cost away from the payment, to see what is left of it'
-    : null;
+  const isCost = findRole(subtrahend.source?.operands ?? [subtrahend], 'price') !== undefined;
+  return isCost ? 'take that cost away from the payment, to see what is left of it' : null;
 }
 
 function getConnective(index: number, stepCount: number): string {
@@ -142,7 +110,26 @@ function getConnective(index: number, stepCount: number): string {
   return MIDDLE_CONNECTIVES[(index - 1) % MIDDLE_CONNECTIVES.length];
 }
 
+function formatOperand(value: Value, options: FormatOptions): string {
+  const { text, isRounded, fraction } = formatValue(value, options);
+  if (!isRounded || !fraction || hasLongDenominator(value, options)) return text;
+  return `${fraction.isNegative ? '−' : ''}${fraction.numerator}/${fraction.denominator}`;
+}
+
+function hasLongDenominator(value: Value, options: FormatOptions): boolean {
+  const { isRounded, fraction } = formatValue(value, options);
+  return (
+    isRounded && fraction !== null && fraction.denominator.length > MAX_DENOMINATOR_DIGIT_COUNT
+  );
+}
+
 function formatEquation(step: Step, options: FormatOptions): string {
+  const operands = step.operands.map((operand) =>
+    hasLongDenominator(operand, options)
+      ? toValue(Rational.parse(toDecimalText(operand, OPERAND_DIGIT_COUNT)))
+      : operand,
+  );
   const { text, isRounded } = formatValue(step.result, options);
-  return `${formatStep(step, options)} ${isRounded ? '≈' : '='} ${text}`;
+  const hasRoundedOperand = operands.some((operand, index) => operand !== step.operands[index]);
+  return `${formatStep({ ...step, operands }, options)} ${isRounded || hasRoundedOperand ? '≈' : '='} ${text}`;
 }

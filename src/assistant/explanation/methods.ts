@@ -69,7 +69,7 @@ const METHODS: Record<string, string> = {
   square_check:
     'A perfect square is a whole number times itself, so each of its prime factors occurs an even number of times.',
   'solve_equation equation_roots':
-    'A solution is a value that makes both sides equal. With everything moved to one side, it is a value that makes that side zero.',
+    'A solution is a value that makes both sides equal. With everything moved to one side, it is a value that makes that side zero. The Equation Solver shows the working.',
   evaluate_function: 'Put the given value in place of the letter, then work out the expression.',
   base_convert:
     'Each digit is worth its value times a power of the base. Dividing that total by the new base again and again gives the new digits, last one first.',
@@ -84,7 +84,7 @@ const METHODS: Record<string, string> = {
     'Each shift to the right drops the last bit, which halves the number and rounds down.',
   bit_count: 'Write the number in binary and count its 1s.',
   unit_convert:
-    'The amount stays the same and only its unit changes, by the exact definition that links the units.',
+    'The amount stays the same and only its unit changes, by the exact factor that links the two units.',
   unit_difference: 'Put the amounts in the same unit, then subtract.',
   'date_diff days_left':
     'Count along the calendar from the first date up to the second, without counting the last day itself.',

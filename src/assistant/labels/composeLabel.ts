@@ -2,14 +2,14 @@ import { DEFAULT_FORMAT_OPTIONS } from '../../engine';
 import type { ToolId } from '../../tool-catalog';
 import { describeCandidate } from '../answer/describeCandidate';
 import { formatQuantity } from '../answer/formatQuantity';
-import type { Candidate } from '../interpretation';
+import type { Candidate, Quantity } from '../interpretation';
 import { DEFAULT_ANSWER_LABEL } from './labelAnswer';
 import { listCalculationLabels } from './labelCalculation';
 import { selectFittingLabel } from './labelLength';
 import type { LabelSubject } from './labelSubject';
 import { findMentionAt } from './labelQuantity';
-import { findMentions, GENERIC_NOUN } from './mentions';
-import { capitalize } from './words';
+import { findMentions, GENERIC_NOUN, type Mention } from './mentions';
+import { capitalize, isPlural } from './words';
 
 /** What a tool's result is about, where its summary does not say so already. */
 const TOOL_TOPICS: Partial<Record<ToolId, string>> = {
@@ -22,7 +22,9 @@ const TOOL_TOPICS: Partial<Record<ToolId, string>> = {
   programmer: 'Bits:',
   fractions: 'Fractions:',
 };
-const MAX_LISTED_VALUE_COUNT = 4;
+const MAX_LISTED_VALUE_COUNT = 3;
+/** Shorter words are abbreviations, such as "ct". */
+const MIN_TOPIC_LENGTH = 3;
 
 /** Returns a label of at most MAX_LABEL_LENGTH characters for a history entry. */
 export function composeLabel(subject: LabelSubject): string {
@@ -50,56 +52,83 @@ function listToolLabels(toolId: ToolId, summary: string): string[] {
 }
 
 function listAnswerLabels(question: string, candidate: Candidate, caption: string): string[] {
-  const { title } = describeCandidate(candidate);
   const quantities = candidate.quantities.filter(({ status }) => status === undefined);
-  const mentions = findMentions(question);
-  const usedMentions = quantities.flatMap(
-    ({ span }) => (span && findMentionAt(mentions, span)) ?? [],
-  );
+  const allMentions = findMentions(question);
+  const findMentionsOf = (selected: Quantity[]): Mention[] =>
+    selected
+      .flatMap(({ span }) => (span && findMentionAt(allMentions, span)) ?? [])
+      .filter(({ noun }) => noun !== null && !noun.startsWith(GENERIC_NOUN));
 
   if (candidate.intent === 'word_arithmetic') {
-    const count = usedMentions.find(({ isCount }) => isCount);
-    const nouns = usedMentions.flatMap(({ noun }) =>
-      noun === null || noun.startsWith(GENERIC_NOUN) ? [] : [noun],
-    );
-    if (nouns.length === 0) {
-      const labels = listCalculationLabels(candidate.expression ?? '', DEFAULT_FORMAT_OPTIONS);
-      return caption === DEFAULT_ANSWER_LABEL ? labels : [`${caption}: ${labels[0]}`, ...labels];
-    }
-    const subject = count
-      ? `${question.slice(count.start, count.end)} ${count.noun}`
-      : nouns.slice(0, 2).join(' and ');
-    if (caption === DEFAULT_ANSWER_LABEL) return [subject, nouns[0]];
-    const hasSubject = nouns.some((noun) => caption.toLowerCase().includes(noun.split(' per ')[0]));
-    return hasSubject
-      ? [caption]
-      : [`${caption} for ${subject}`, `${caption}: ${nouns[0]}`, caption];
+    return listWordProblemLabels(question, candidate, caption, findMentionsOf(quantities));
+  }
+  return listIntentLabels(
+    candidate,
+    quantities,
+    findMentionsOf(quantities.filter(({ kind }) => kind === 'money')),
+  );
+}
+
+/** Joins what was asked to what it was asked about: "Change for 4 notebooks". */
+function listWordProblemLabels(
+  question: string,
+  candidate: Candidate,
+  caption: string,
+  mentions: Mention[],
+): string[] {
+  const hasCaption = caption !== DEFAULT_ANSWER_LABEL;
+  if (mentions.length === 0) {
+    const labels = listCalculationLabels(candidate.expression ?? '', DEFAULT_FORMAT_OPTIONS);
+    return hasCaption ? [`${caption}: ${labels[0]}`, ...labels] : labels;
   }
 
-  // A noun that no label on the card repeats is what the question is about: "jacket", "dinner".
-  const cardText = [title, ...quantities.flatMap(({ label, unit }) => [label, unit])]
-    .join(' ')
-    .toLowerCase();
-  const topic = usedMentions.find(
-    ({ noun, isCount }) =>
-      noun &&
-      !isCount &&
-      !noun.startsWith(GENERIC_NOUN) &&
-      !noun.split(' ').some((word) => cardText.includes(word)),
-  )?.noun;
+  const others = mentions.filter(
+    ({ noun }) => !caption.toLowerCase().includes(noun?.split(/ (?:per|of) /)[0] ?? ''),
+  );
+  const count = others.find(({ isCount, noun }) => isCount && !noun?.includes(' per '));
+  const subject = count
+    ? `${question.slice(count.start, count.end).toLowerCase()} ${count.noun}`
+    : [...new Set(others.map(({ noun }) => noun))].slice(0, 2).join(' and ');
+  if (!hasCaption) return [subject];
+  if (subject === '')
+    return [
+      isPlural(caption) && !caption.includes(' ') ? `number of ${caption.toLowerCase()}` : caption,
+    ];
+  return [count ? `${caption} for ${subject}` : `${caption}: ${subject}`, caption];
+}
+
+/** Joins the intent's title to what the money is for ("Jacket"), or else to the values. */
+function listIntentLabels(
+  candidate: Candidate,
+  quantities: Quantity[],
+  moneyMentions: Mention[],
+): string[] {
+  const { title } = describeCandidate(candidate);
   const values = quantities.map((quantity) => formatQuantity(quantity, DEFAULT_FORMAT_OPTIONS));
   if (candidate.intent === 'unit_convert' && values.length > 1) {
     return [
-      `${values.slice(0, -1).join(' ')} in ${values[values.length - 1].toLowerCase()}`,
+      `${values.slice(0, -1).join(' ')} to ${values[values.length - 1].toLowerCase()}`,
       title,
     ];
   }
-  const valueLists =
-    values.length > MAX_LISTED_VALUE_COUNT
-      ? [`${values.length} values`]
-      : values.map((_, index) => values.slice(0, values.length - index).join(', '));
+
+  const cardText = [title, ...quantities.map(({ label }) => label)].join(' ').toLowerCase();
+  const topics = moneyMentions
+    .map(({ noun }) => noun?.replace(/^price of /, '') ?? '')
+    .filter(
+      (noun) =>
+        !noun.includes(' per ') &&
+        !noun.split(' ').some((word) => word.length < MIN_TOPIC_LENGTH || cardText.includes(word)),
+    );
+  const isList =
+    values.length > MAX_LISTED_VALUE_COUNT &&
+    new Set(quantities.map(({ role }) => role)).size === 1;
+  const firstValues = values.slice(0, MAX_LISTED_VALUE_COUNT);
+  const valueLists = isList
+    ? [`${values.length} values`]
+    : firstValues.map((_, index) => firstValues.slice(0, firstValues.length - index).join(', '));
   return [
-    ...(topic ? [`${topic}: ${title.toLowerCase()}`] : []),
+    ...topics.map((topic) => `${topic}: ${title.toLowerCase()}`),
     ...valueLists.map((list) => `${title}: ${list}`),
     title,
   ];

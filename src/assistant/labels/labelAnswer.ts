@@ -1,4 +1,6 @@
 import { truncateLabel } from './labelLength';
+import { findMentions } from './mentions';
+import { spellOutUnit } from './nounReaders';
 import { findParticiple } from './verbs';
 import { capitalize, joinWords, readNounPhrase, splitWords } from './words';
 
@@ -18,7 +20,7 @@ const AMOUNT_LABELS: [RegExp, string][] = [
   [/^how old/, 'Age'],
   [/^how tall/, 'Height'],
   [/^how heavy/, 'Weight'],
-  [/^how long (is|was|are|were) (each|the|a) (?!trip|drive|flight)/, 'Length'],
+  [/^how long (is|was|are|were) (each|one|the|a) (?!trip|drive|flight)/, 'Length'],
   [/^how long/, 'Time'],
   [/^how much more\b.*\bneed/, 'Still needed'],
   [/^how much (more|less|\w+er)\b|\bdifference\b/, 'Difference'],
@@ -35,14 +37,17 @@ const AMOUNT_LABELS: [RegExp, string][] = [
   [/\bweigh\b/, 'Weight'],
   [/\bmpg\b/, 'Miles per gallon'],
   [/\bprice\b/, 'Price'],
+  [/\b(my|the) pay\b/, 'Pay'],
   [/\b(cost|spend|spent|pay|owe|bill)\b/, 'Cost'],
   [/\b(total|in all|altogether|together|combined)\b/, 'Total'],
 ];
 
 /** A pattern matches what follows "how many", and # is the counted noun. */
 const COUNT_LABELS: [RegExp, string][] = [
+  [/^(more|fewer|less)\b.* than (?:(?:the|on|in|did|does) )?(\w+s)\b/, '$1 # than $2'],
   [/\bthan\b/, 'Difference in #'],
-  [/^more\b/, 'More # needed'],
+  [/^more\b.*\b(need|needed|must|have to|to go)\b/, 'More # needed'],
+  [/^(more|fewer|less)\b/, 'Difference in #'],
   [/\b(at first|to (begin|start) with|start with|originally|initially)\b/, '# at first'],
   [/\b(left|remain|remaining|still)\b/, '# left'],
   [
@@ -59,23 +64,23 @@ const COUNT_LABELS: [RegExp, string][] = [
 export function labelAnswer(question: string): string {
   const request = findRequest(question.toLowerCase());
   const label = request.startsWith('how many ')
-    ? labelCount(request.slice('how many '.length))
-    : (applyFirstRule(AMOUNT_LABELS, request) ?? labelSubstance(request));
+    ? labelCount(request.slice('how many '.length), question)
+    : (applyFirstRule(AMOUNT_LABELS, request) ?? labelAskedNoun(request));
   return truncateLabel(capitalize(label ?? DEFAULT_ANSWER_LABEL));
 }
 
-/** Returns the last clause that asks something, or else the last clause. */
+/** Returns the last clause that asks something, or else a last clause that states no number. */
 function findRequest(question: string): string {
   const start = REQUEST_PATTERNS.map(
     (pattern) => [...question.matchAll(pattern)].pop()?.index,
   ).find((index) => index !== undefined);
   if (start !== undefined) return question.slice(start).split(/[?!]|\. | if /)[0];
-  return (
+  const lastClause =
     question
       .replace(/[?.!\s]+$/, '')
       .split(/[.,] /)
-      .pop() ?? ''
-  );
+      .pop() ?? '';
+  return /\d/.test(lastClause) ? '' : lastClause;
 }
 
 function applyFirstRule(rules: [RegExp, string][], text: string): string | null {
@@ -86,12 +91,12 @@ function applyFirstRule(rules: [RegExp, string][], text: string): string | null 
   return null;
 }
 
-function labelCount(text: string): string | null {
+function labelCount(text: string, question: string): string | null {
   const words = splitWords(text.replace(/^(more|fewer|less|total) /, ''));
   const phrase = readNounPhrase(words, 0);
-  const noun = joinWords(phrase);
+  const noun = spellOutUnit(joinWords(phrase)) || findOnlyCountedNoun(question);
   const label = applyFirstRule(COUNT_LABELS, text);
-  if (noun === '') return label?.replace(/ in #| #|# /, '') ?? null;
+  if (noun === null) return label?.replace(/ in #| #|# /, '') ?? null;
   if (label) return label.replace('#', noun);
 
   const verb = words
@@ -103,8 +108,20 @@ function labelCount(text: string): string | null {
   return isPastAction ? `${noun} ${findParticiple(verb.text)}` : noun;
 }
 
-/** Reads "flour" from "how much flour". */
-function labelSubstance(request: string): string | null {
-  if (!request.startsWith('how much ')) return null;
-  return joinWords(readNounPhrase(splitWords(request), 2)) || null;
+function findOnlyCountedNoun(question: string): string | null {
+  const nouns = new Set(
+    findMentions(question)
+      .filter(({ isCount }) => isCount)
+      .map(({ noun }) => noun),
+  );
+  return nouns.size === 1 ? [...nouns][0] : null;
+}
+
+/** Reads "flour" from "how much flour", and "population" from "what is the population". */
+function labelAskedNoun(request: string): string | null {
+  const remainder =
+    /^(?:how much|(?:what(?:['’]?s| is| was)|find) (?:the|my|his|her|its)) (\D*)$/.exec(
+      request,
+    )?.[1] ?? '';
+  return joinWords(readNounPhrase(splitWords(remainder), 0)) || null;
 }

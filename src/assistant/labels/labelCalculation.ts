@@ -83,7 +83,11 @@ function getInteger(node: ExpressionNode): number | null {
 function describeOperation(node: BinaryNode, formatNode: FormatNode): string | null {
   const { operation, left, right } = node;
   const [leftText, rightText] = [left, right].map((operand) =>
-    isFraction(operand) ? formatNode(operand).replace(' ÷ ', '/') : formatNode(operand),
+    isFraction(operand)
+      ? formatNode(operand)
+          .replace(' ÷ ', '/')
+          .replace(/^\((.*)\)$/, '$1')
+      : formatNode(operand),
   );
   const isSimple = [left, right].every(
     (operand) => operand.type !== 'binary' || isFraction(operand),

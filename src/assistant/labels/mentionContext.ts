@@ -6,6 +6,7 @@ import {
   joinWords,
   readNounPhrase,
   readNounPhraseBackward,
+  toPossessive,
   type Word,
 } from './words';
 
@@ -21,26 +22,31 @@ export interface MentionContext {
   circumstance: string | null;
 }
 
+/** The action of "has", "holds" and "there are". */
+export const POSSESSION = 'at first';
+
 const SENTENCE_ENDS = createWordSet('. ? ! ;');
 const CLAUSE_ENDS = createWordSet('. ? ! ; , and but while then how what if so');
 const PREPOSITIONS = createWordSet(
   'on in at to from for during with without before after last this next',
 );
 const TIME_WORDS = createWordSet('yesterday today tomorrow tonight');
-const PARTICLES = createWordSet('away off on out home');
+const PARTICLES = createWordSet('away off on in out home yes no');
 const PASSIVE_AUXILIARIES = createWordSet('is are was were');
 const POSSESSION_VERBS = createWordSet('had owned held contained started begun');
-const OWNERS: Record<string, string | undefined> = { i: 'my', we: 'our', you: 'your' };
-const STATES: Record<string, string | undefined> = {
-  left: 'left',
-  remain: 'left',
-  remaining: 'left',
-  now: 'now',
-  total: 'in total',
-  altogether: 'in total',
-  together: 'in total',
-  all: 'in total',
-};
+const OWNERS = new Map(Object.entries({ i: 'my', we: 'our', you: 'your' }));
+const STATES = new Map(
+  Object.entries({
+    left: 'left',
+    remain: 'left',
+    remaining: 'left',
+    now: 'now',
+    total: 'in total',
+    altogether: 'in total',
+    together: 'in total',
+    all: 'in total',
+  }),
+);
 
 /** numberIndex is the number's word, and endIndex is the first word after its noun phrase. */
 export function readMentionContext(
@@ -54,10 +60,10 @@ export function readMentionContext(
   const verbIndex = wordsBefore.map(isMainVerb).lastIndexOf(true);
   const predicate =
     verbIndex < wordsBefore.length - clauseBefore.length ? readPredicate(clauseAfter) : null;
-  const stateWord = [...clauseAfter, ...clauseBefore].find(({ text }) => STATES[text]);
+  const stateWord = [...clauseAfter, ...clauseBefore].find(({ text }) => STATES.get(text));
 
   return {
-    state: stateWord && predicate !== 'that left' ? (STATES[stateWord.text] ?? null) : null,
+    state: stateWord && predicate !== 'that left' ? (STATES.get(stateWord.text) ?? null) : null,
     action: predicate ?? describeVerb(wordsBefore, verbIndex),
     owner: findOwner(wordsBefore, verbIndex),
     circumstance: findCircumstance(clauseAfter) ?? findCircumstance(clauseBefore),
@@ -93,9 +99,10 @@ function readPredicate([first, second]: (Word | undefined)[]): string | null {
 function describeVerb(words: Word[], verbIndex: number): string | null {
   if (verbIndex < 0) return null;
   const participle = findParticiple(words[verbIndex].text);
-  if (participle === null || POSSESSION_VERBS.has(participle)) return 'at first';
+  if (participle === null || POSSESSION_VERBS.has(participle)) return POSSESSION;
   if (participle === 'gotten') return 'received';
-  return words[verbIndex + 1]?.text === 'away' ? `${participle} away` : participle;
+  const particle = words[verbIndex + 1]?.text;
+  return ['away', 'out'].includes(particle) ? `${participle} ${particle}` : participle;
 }
 
 function findOwner(words: Word[], verbIndex: number): string | null {
@@ -103,7 +110,9 @@ function findOwner(words: Word[], verbIndex: number): string | null {
     ['also', 'now', 'only', 'still', 'has', 'have'].includes(word.text);
   const subjectWords = words.slice(0, Math.max(verbIndex, 0)).filter((word) => !isAdverb(word));
   const subject = joinWords(readNounPhraseBackward(subjectWords, subjectWords.length - 1));
-  return subject ? `${subject}’s` : (OWNERS[subjectWords[subjectWords.length - 1]?.text] ?? null);
+  return subject
+    ? toPossessive(subject)
+    : (OWNERS.get(subjectWords[subjectWords.length - 1]?.text) ?? null);
 }
 
 function findCircumstance(clause: Word[]): string | null {

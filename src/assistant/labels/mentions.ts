@@ -4,6 +4,7 @@ import {
   readCountedPhrase,
   readDimension,
   readDistributiveSubject,
+  readGroupNoun,
   readPurpose,
   readRateUnit,
   readSubject,
@@ -16,6 +17,8 @@ import {
   joinWords,
   readNounPhrase,
   splitWords,
+  toPossessive,
+  toSingular,
   type Word,
 } from './words';
 
@@ -25,6 +28,7 @@ export interface Mention extends Span {
   noun: string | null;
   /** True when the number counts the noun, as in "4 notebooks". */
   isCount: boolean;
+  isMoney: boolean;
   context: MentionContext;
   /** The words on each side of the number, in reading order. */
   previousWords: string[];
@@ -49,7 +53,7 @@ export const GENERIC_NOUN = 'amount';
 const NEIGHBOR_COUNT = 6;
 const CURRENCY_WORDS = createWordSet('dollars dollar bucks euros euro cents quid rupees usd $ € £');
 const FILLERS = createWordSet(
-  '- more other of them the his her my their our its those these extra additional fewer less percent',
+  '- equal more other of them the his her my their our its those these extra additional fewer less percent',
 );
 const MONEY_ACTIONS = createWordSet('spent paid earned saved owed deposited withdrawn charged');
 const OPERATION_ACTIONS = createWordSet(
@@ -71,7 +75,11 @@ export function findMentions(question: string): Mention[] {
       mention.context.state = 'after';
       mention.noun = previous.noun;
     }
-    if (mention.isCount) impliedNoun = mention.noun?.split(' per ')[0] ?? null;
+    // The object of a preposition is not what the story is about: "put 24 books on 5 shelves".
+    const isObject =
+      mentions.length > 0 &&
+      ['in', 'on', 'into', 'among', 'between'].includes(words[index - 1].text);
+    if (mention.isCount && !isObject) impliedNoun = mention.noun?.split(' per ')[0] ?? null;
     mentions.push(mention);
   }
   return mentions;
@@ -96,7 +104,10 @@ function readMention(words: Word[], numberIndex: number, impliedNoun: string | n
   const context = readMentionContext(words, numberIndex, endIndex);
   const noun =
     phrase.length > 0
-      ? nameCountedNoun(words, numberIndex, surroundings)
+      ? nameCountedNoun(words, numberIndex, surroundings).replace(
+          /\bones$/,
+          impliedNoun?.split(' ').pop() ?? 'ones',
+        )
       : nameBareNumber(words, surroundings, context, impliedNoun);
   const listTexts = (from: number, to: number): string[] =>
     words.slice(Math.max(from, 0), to).map(({ text }) => text);
@@ -104,15 +115,20 @@ function readMention(words: Word[], numberIndex: number, impliedNoun: string | n
   return {
     start,
     end,
-    noun:
-      rateUnit === null
-        ? noun
-        : `${noun === rateUnit ? 'price' : (noun ?? GENERIC_NOUN)} per ${rateUnit}`,
-    isCount: phrase.length > 0 && !isMoney,
+    noun: rateUnit === null ? noun : describeRate(noun, rateUnit),
+    isCount: phrase.length > 0 && !isMoney && readDimension(words, numberIndex, endIndex) === null,
+    isMoney: isMoney || (phrase.length === 0 && MONEY_ACTIONS.has(context.action ?? '')),
     context,
     previousWords: listTexts(numberIndex - NEIGHBOR_COUNT, numberIndex),
     nextWords: listTexts(numberIndex + 1, numberIndex + 1 + NEIGHBOR_COUNT),
   };
+}
+
+function describeRate(noun: string | null, rateUnit: string): string {
+  if (noun?.startsWith(`${rateUnit} `)) return noun;
+  if (noun === rateUnit) return `price per ${rateUnit}`;
+  const isGroupItself = noun === null || toSingular(noun) === rateUnit;
+  return `${isGroupItself ? 'number' : noun} per ${rateUnit}`;
 }
 
 function readSurroundings(words: Word[], numberIndex: number): Surroundings {
@@ -139,7 +155,10 @@ function readSurroundings(words: Word[], numberIndex: number): Surroundings {
     phrase,
     endIndex,
     subject,
-    rateUnit: readRateUnit(words, endIndex) ?? readDistributiveSubject(words, numberIndex),
+    rateUnit:
+      readRateUnit(words, endIndex) ??
+      readGroupNoun(words, numberIndex, endIndex) ??
+      readDistributiveSubject(words, numberIndex),
     isMoney:
       hasCurrencyWord ||
       /^[$€£¥₹]/.test(text) ||
@@ -156,7 +175,9 @@ function nameCountedNoun(
   if (dimension === null) return spellOutUnit(joinWords(phrase));
   if (subject === null) return dimension;
   if (isPlural(subject) && !/^[A-Z]/.test(subject)) return `${dimension} of ${subject}`;
-  return /^[A-Z]/.test(subject) ? `${subject}’s ${dimension}` : `${subject} ${dimension}`;
+  return /^[A-Z]/.test(subject)
+    ? `${toPossessive(subject)} ${dimension}`
+    : `${subject} ${dimension}`;
 }
 
 function nameBareNumber(
@@ -167,11 +188,13 @@ function nameBareNumber(
 ): string | null {
   if (isMoney || MONEY_ACTIONS.has(action ?? '')) {
     const purpose = readPurpose(words, endIndex);
-    if (purpose !== null || subject === null) return purpose ?? GENERIC_NOUN;
+    const isEach = ['each', 'apiece', 'ea'].includes(words[endIndex]?.text);
+    if (purpose !== null) return purpose;
+    if (subject === null) return isEach && rateUnit === null ? 'price each' : GENERIC_NOUN;
     if (rateUnit !== null) return isPlural(subject) ? 'price' : subject;
-    const isUnitPrice = isPlural(subject) || ['each', 'apiece'].includes(words[endIndex]?.text);
-    return isUnitPrice ? `price of ${subject}` : subject;
+    return isPlural(subject) || isEach ? `price of ${subject}` : subject;
   }
+  if (words[endIndex]?.text === 'us') return 'people';
   const hasStoryVerb =
     action !== null && !OPERATION_ACTIONS.has(action.replace(/^that /, '').split(' ')[0]);
   return (

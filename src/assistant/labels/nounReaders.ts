@@ -6,6 +6,7 @@ import {
   joinWords,
   readNounPhrase,
   readNounPhraseBackward,
+  toSingular,
   type Word,
 } from './words';
 
@@ -17,26 +18,34 @@ const LINKING_WORDS =
   now weighs weighed weigh measures reads read showed sells sell worth another from went rose fell
   dropped increased up down a an`);
 const AUXILIARIES = createWordSet('is are was were can will of them the');
-const RATE_ADVERBS: Record<string, string | undefined> = {
-  hourly: 'hour',
-  daily: 'day',
-  weekly: 'week',
-  monthly: 'month',
-  yearly: 'year',
-};
-const DIMENSIONS: Record<string, string | undefined> = {
-  tall: 'height',
-  high: 'height',
-  long: 'length',
-  wide: 'width',
-  deep: 'depth',
-  old: 'age',
-  thick: 'thickness',
-};
+const PERIOD_NAMES = new Map(
+  Object.entries({
+    h: 'hour',
+    hr: 'hour',
+    mo: 'month',
+    yr: 'year',
+    hourly: 'hour',
+    daily: 'day',
+    weekly: 'week',
+    monthly: 'month',
+    yearly: 'year',
+  }),
+);
+const DIMENSIONS = new Map(
+  Object.entries({
+    tall: 'height',
+    high: 'height',
+    long: 'length',
+    wide: 'width',
+    deep: 'depth',
+    old: 'age',
+    thick: 'thickness',
+  }),
+);
 const OPERATION_NOUNS =
   createWordSet(`sum product difference quotient root square cube power log ln sin sine cos cosine tan tangent
   sqrt factorial remainder mod modulo base value answer result number reciprocal logarithm nearest
-  choose decimal decimals places ways equal parts`);
+  choose decimal decimals places ways`);
 
 /** Reads "cups of flour". In a list such as "rent 900 food 300", the next noun is the next item's. */
 export function readCountedPhrase(words: Word[], startIndex: number, followsNoun: boolean): Word[] {
@@ -56,12 +65,16 @@ export function readSubject(words: Word[], numberIndex: number): string | null {
   while (LINKING_WORDS.has(words[index]?.text)) index--;
   const phrase = readNounPhraseBackward(words, index);
   if (phrase.length === 0 || phrase.some(({ text }) => OPERATION_NOUNS.has(text))) return null;
-  // In "gave Sara 4" and "handed the cashier a 20", the noun is the recipient.
+  // In "gave Sara 4" and "handed the cashier a 20", the noun is the recipient, and in "at the
+  // stop 9 got off" it is the place.
   const precedingWords = words
     .slice(0, index + 1 - phrase.length)
     .filter((word) => !isDeterminer(word));
   const isUnlinked = words.slice(index + 1, numberIndex).every(isDeterminer);
-  const isRecipient = isUnlinked && precedingWords.pop()?.wordClass === 'verb';
+  const governor = precedingWords.pop();
+  const isRecipient =
+    isUnlinked &&
+    (governor?.wordClass === 'verb' || ['at', 'in', 'on', 'each'].includes(governor?.text ?? ''));
   return isRecipient ? null : joinWords(phrase);
 }
 
@@ -75,7 +88,7 @@ export function readPurpose(words: Word[], index: number): string | null {
 
 /** Reads "box" from "per box", "a box" or "in each box". */
 export function readRateUnit(words: Word[], index: number): string | null {
-  const adverbUnit = RATE_ADVERBS[words[index]?.text];
+  const adverbUnit = PERIOD_NAMES.get(words[index]?.text);
   if (adverbUnit) return adverbUnit;
   const isLocative =
     ['in', 'on', 'for', 'to', 'from'].includes(words[index]?.text) &&
@@ -83,7 +96,20 @@ export function readRateUnit(words: Word[], index: number): string | null {
   const rateIndex = isLocative ? index + 1 : index;
   if (!RATE_WORDS.has(words[rateIndex]?.text)) return null;
   const [unit] = readNounPhrase(words, rateIndex + 1);
-  return unit && !isPlural(unit.text) ? unit.text : null;
+  if (!unit || isPlural(unit.text)) return null;
+  return PERIOD_NAMES.get(unit.text) ?? unit.text;
+}
+
+/** Reads "box" from "boxes of 10" and "4 boxes with 10 pens in each". */
+export function readGroupNoun(words: Word[], numberIndex: number, endIndex: number): string | null {
+  const [group, link] = [words[numberIndex - 2], words[numberIndex - 1]];
+  if (group?.wordClass !== 'content' || !isPlural(group.text)) return null;
+  const hasEach = words.slice(endIndex, endIndex + 2).some(({ text }) => text === 'each');
+  const isCounted =
+    words[numberIndex - 3]?.wordClass === 'number' || words[numberIndex - 3]?.text.startsWith('in');
+  return isCounted && (link.text === 'of' || (link.text === 'with' && hasEach))
+    ? toSingular(group.text)
+    : null;
 }
 
 /** Reads "box" from "each box holds 6". */
@@ -109,7 +135,7 @@ export function readDimension(words: Word[], numberIndex: number, endIndex: numb
   const isHyphenated = /-old$/.test(words[endIndex - 1].text);
   return isHyphenated
     ? 'age'
-    : (DIMENSIONS[words[endIndex]?.text] ?? DIMENSIONS[words[endIndex - 1].text] ?? null);
+    : (DIMENSIONS.get(words[endIndex]?.text) ?? DIMENSIONS.get(words[endIndex - 1].text) ?? null);
 }
 
 /** Turns "mpg" into "miles per gallon". */
@@ -117,5 +143,5 @@ export function spellOutUnit(noun: string): string {
   const [firstWord, ...otherWords] = noun.split(' ');
   const [unit] = firstWord.length <= MAX_ABBREVIATION_LENGTH ? findUnits(firstWord) : [];
   if (!unit || (otherWords.length > 0 && otherWords[0] !== 'of')) return noun;
-  return [unit.pluralName.replace(/ \(.*\)|^US /, '').toLowerCase(), ...otherWords].join(' ');
+  return [unit.pluralName.replace(/ \(.*\)|US /g, '').toLowerCase(), ...otherWords].join(' ');
 }

@@ -11,7 +11,7 @@ const IRREGULAR_VERBS = new Map(
   deal/dealt blow/blew/blown hide/hid/hidden quit/quit spread/spread drop/dropped plan/planned
   jog/jogged ship/shipped wrap/wrapped chop/chopped spot/spotted stop/stopped grab/grabbed
   knit/knitted skip/skipped hop/hopped pop/popped stand/stood wear/wore/worn choose/chose/chosen
-  meet/met sweep/swept tear/tore/torn`
+  meet/met sweep/swept tear/tore/torn say/said let/let chip/chipped lay/laid`
     .split(/\s+/)
     .map((entry) => entry.split('/'))
     .map(([base, past, participle = past]) => [base, { past, participle }]),

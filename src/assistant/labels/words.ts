@@ -35,27 +35,27 @@ const IRREGULAR_PLURALS = createWordSet(
 );
 const DETERMINERS = createWordSet('a an the this that these those my your his her its our their');
 
-function classifyWord(text: string): WordClass {
+const FRACTION_WORDS = createWordSet(
+  'half third thirds fourth fourths fifths sixths eighths tenths',
+);
+const NUMBER_WORD_LISTS = [SMALL_NUMBER_WORDS, SCALE_WORDS, MULTIPLIER_WORDS, FRACTION_WORDS];
+
+function classifyWord(text: string, question: string): WordClass {
   const lowerCase = text.toLowerCase();
   const [firstPart] = lowerCase.split('-');
-  const numberWordLists = [SMALL_NUMBER_WORDS, SCALE_WORDS, MULTIPLIER_WORDS];
-  if (
-    /\d/.test(text) ||
-    firstPart === 'half' ||
-    numberWordLists.some((list) => list.has(firstPart))
-  )
-    return 'number';
+  if (/\d/.test(text) || NUMBER_WORD_LISTS.some((list) => list.has(firstPart))) return 'number';
   if (!/[a-zà-ÿ]/.test(lowerCase)) return 'symbol';
   if (FUNCTION_WORDS.has(lowerCase)) return 'function';
   if (findParticiple(lowerCase)) return 'verb';
-  return /^[A-Z][a-z]/.test(text) ? 'name' : 'content';
+  // A word that also occurs in lower case is capitalized only because it starts a sentence.
+  return /^[A-Z][a-z]/.test(text) && !question.includes(` ${lowerCase}`) ? 'name' : 'content';
 }
 
 export function splitWords(question: string): Word[] {
   return [...question.matchAll(WORD_PATTERN)].map((match) => {
     const text = match[0].trim().replace('’', "'");
     const end = match.index + match[0].length;
-    const wordClass = classifyWord(text);
+    const wordClass = classifyWord(text, question);
     const casedText = wordClass === 'name' ? text : text.toLowerCase();
     return { text: casedText, wordClass, start: end - text.length, end };
   });
@@ -65,12 +65,26 @@ export function isPlural(text: string): boolean {
   return /[^su'’]s$/.test(text) || IRREGULAR_PLURALS.has(text);
 }
 
+export function toSingular(text: string): string {
+  return text
+    .replace(/ies$/, 'y')
+    .replace(/lves$/, 'lf')
+    .replace(/(ch|sh|x|ss|bus)es$/, '$1')
+    .replace(/([^su])s$/, '$1');
+}
+
+export function toPossessive(text: string): string {
+  return /[^su]s$/.test(text) ? `${text}’` : `${text}’s`;
+}
+
 export function isNoun(word: Word | undefined): boolean {
   return word?.wordClass === 'content' || word?.wordClass === 'name';
 }
 
 export function isDeterminer(word: Word | undefined): boolean {
-  return word !== undefined && DETERMINERS.has(word.text);
+  return (
+    word !== undefined && (DETERMINERS.has(word.text) || (isNoun(word) && word.text.endsWith("'s")))
+  );
 }
 
 /** Reads "red apples" from "red apples and", starting at startIndex. Returns [] when none starts. */
@@ -101,16 +115,17 @@ export function readNounPhraseBackward(words: Word[], endIndex: number): Word[] 
 /** True for "plants" in "3 plants", "stuffed" in "3 stuffed toys" and "paint" in "of paint". */
 function isVerbUsedAsNoun(words: Word[], index: number, precedingWordCount: number): boolean {
   const { text, wordClass } = words[index];
-  if (wordClass !== 'verb') return false;
+  if (wordClass !== 'verb' || text === 'has') return false;
   const nextWord: Word | undefined = words[index + 1];
   if (precedingWordCount > 0) {
     const hasObject = nextWord?.wordClass === 'number' || isDeterminer(nextWord);
-    return isPlural(text) && text !== 'has' && !hasObject;
+    return isPlural(text) && !hasObject;
   }
   const previousWord: Word | undefined = words[index - 1];
   if (isDeterminer(previousWord) || ['of', 'per', 'each', 'every'].includes(previousWord?.text)) {
-    return text !== 'has' && nextWord?.wordClass !== 'number';
+    return nextWord?.wordClass !== 'number';
   }
+  if (['one', '1'].includes(previousWord?.text)) return false;
   return (
     isPlural(text) ||
     (findParticiple(text) === text && nextWord?.wordClass === 'content' && isPlural(nextWord.text))

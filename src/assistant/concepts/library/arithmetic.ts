@@ -82,7 +82,7 @@ export const ARITHMETIC_CONCEPTS: Concept[] = [
   {
     id: 'floor_ceiling',
     title: 'Floor and ceiling',
-    text: 'floor rounds down to a whole number and ceil rounds up. Use floor to count full groups, and ceil to count the groups needed to hold everything. Down means toward the negatives, so floor(−2.5) is −3.',
+    text: 'floor rounds down to a whole number and ceil rounds up. Use floor to count full groups, and ceil to count the groups needed to hold everything. Down means toward the negatives, so floor(−2.5) is −3, while trunc just drops the decimals and gives −2.',
     example: {
       problem: '130 people need buses with 40 seats each.',
       expression: 'ceil(130/40)',
