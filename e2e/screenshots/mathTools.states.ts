@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { tapButton } from '../support/actions';
-import { fillFields, locateGraphPoint, plotFunctions } from '../support/mathTools';
+import { locateGraphPoint, plotFunctions } from '../support/mathTools';
+import { chooseOption, fillFields } from '../support/toolActions';
 import type { ScreenState } from './screenState';
 
 type Preparation = (page: Page) => Promise<void>;
@@ -26,11 +27,14 @@ function createStates(toolId: string, preparations: Record<string, Preparation>)
 }
 
 function fill(texts: Record<string, string>): Preparation {
-  return (page) => fillFields(page, texts);
+  return async (page) => {
+    await fillFields(page, texts);
+    await tapButton(page, 'Done');
+  };
 }
 
-async function chooseOption(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).tap();
+async function chooseBase(page: Page, label: string): Promise<void> {
+  await page.getByRole('radio', { name: label }).tap();
 }
 
 async function tapButtons(page: Page, names: string[]): Promise<void> {
@@ -58,7 +62,7 @@ async function tapGraph(page: Page, x: number, y: number): Promise<void> {
 }
 
 async function enterXor(page: Page): Promise<void> {
-  await chooseOption(page, /^HEX/);
+  await chooseBase(page, 'HEX');
   await tapButtons(page, [...'C0FFEE', 'XOR', ...'5A5A']);
 }
 
@@ -93,7 +97,7 @@ export const states: ScreenState[] = [
     'typed-system': async (page) => {
       await chooseOption(page, 'Simultaneous');
       await chooseOption(page, 'Equations');
-      await fillFields(page, { 'Equation 1': 'y=2x+1', 'Equation 2': 'y=-x+10' });
+      await fill({ 'Equation 1': 'y=2x+1', 'Equation 2': 'y=-x+10' })(page);
     },
   }),
   ...createStates('graph', {
@@ -120,7 +124,7 @@ export const states: ScreenState[] = [
     hex: enterXor,
     bits: async (page) => {
       await enterXor(page);
-      await chooseOption(page, /^DEC/);
+      await chooseBase(page, 'DEC');
       await tapButton(page, 'Bits');
     },
     negative: (page) => tapButtons(page, ['4', '7', 'Change sign', 'Equals']),
@@ -136,13 +140,13 @@ export const states: ScreenState[] = [
     invalid: fill({ 'First whole number': '2', 'First numerator': '3', 'First denominator': '0' }),
     repeating: async (page) => {
       await chooseOption(page, 'Convert');
-      await fillFields(page, { Number: '-2.(142857)' });
+      await fill({ Number: '-2.(142857)' })(page);
     },
   }),
   ...createStates('primes', {
     composite: fill({ 'Whole number': '360' }),
     large: async (page) => {
-      await fillFields(page, { 'Whole number': '18446743979220271189' });
+      await fill({ 'Whole number': '18446743979220271189' })(page);
       await page.getByText('4 divisors').waitFor();
     },
     invalid: fill({ 'Whole number': '2.5' }),

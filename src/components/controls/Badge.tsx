@@ -7,12 +7,14 @@ import { Text } from './Text';
 interface BadgeProps {
   label: string;
   isAccented?: boolean;
+  /** On an input panel, which has the badge's usual color. */
+  isOnPanel?: boolean;
 }
 
-export function Badge({ label, isAccented = false }: BadgeProps): ReactNode {
+export function Badge({ label, isAccented = false, isOnPanel = false }: BadgeProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.badge, isAccented && styles.accented]}>
+    <View style={[styles.badge, isOnPanel && styles.onPanel, isAccented && styles.accented]}>
       <Text
         variant="captionSmall"
         size={12}
@@ -35,5 +37,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.xs,
     backgroundColor: colors.surfaceBase,
   },
+  onPanel: { backgroundColor: colors.surfaceControl },
   accented: { backgroundColor: colors.accentSubtle },
 }));

@@ -40,12 +40,12 @@ export function evaluateBitwiseTokens(tokens: readonly BitwiseToken[]): Int64Res
   let index = 0;
 
   function evaluateOperand(): Int64Result {
-    const token = tokens.at(index++);
+    const token = tokens[index++];
     if (!token) return { ok: false, code: 'incomplete' };
     if (token.kind === 'number') return { ok: true, value: token.value };
     if (token.kind === 'open') {
       const group = evaluateOperations(0);
-      if (tokens.at(index)?.kind === 'close') index += 1;
+      if (tokens[index]?.kind === 'close') index += 1;
       return group;
     }
 
@@ -59,7 +59,7 @@ export function evaluateBitwiseTokens(tokens: readonly BitwiseToken[]): Int64Res
   function evaluateOperations(outerPrecedence: number): Int64Result {
     let left = evaluateOperand();
     while (left.ok) {
-      const token = tokens.at(index);
+      const token = tokens[index];
       if (token?.kind !== 'operator' || PRECEDENCE[token.operation] <= outerPrecedence) break;
       index += 1;
       const right = evaluateOperations(PRECEDENCE[token.operation]);

@@ -50,7 +50,7 @@ const GROUPED_DECIMAL_PATTERN = /^\d{1,3}([,.'’]\d{3})+$/;
 
 /** Whether tokens end with a complete operand, so that a binary operator may follow. */
 export function endsWithOperand(tokens: readonly BitwiseToken[]): boolean {
-  const lastKind = tokens.at(-1)?.kind;
+  const lastKind = tokens[tokens.length - 1]?.kind;
   return lastKind === 'number' || lastKind === 'close';
 }
 

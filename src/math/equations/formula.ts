@@ -45,16 +45,21 @@ function isKnownCall(word: string): boolean {
   return isPiProduct || FUNCTION_NAMES.some((name) => spellings.includes(name.toLowerCase()));
 }
 
+/** Replaces each saved variable whose name has several letters with its value token. */
+export function substituteLongNames(source: string, context: EvaluationContext): string {
+  const savedValues = new Map(Object.entries(context.variables ?? {}));
+  return source.replace(MULTI_LETTER_NAME_PATTERN, (name) => {
+    const storedText = savedValues.get(name);
+    return storedText === undefined ? name : toValueToken(storedText);
+  });
+}
+
 /**
  * Parses source in which adjacent letters multiply. Saved variables with longer names are replaced
  * by their values first, and a misspelled function is reported before it could become a product.
  */
 export function parseFormula(source: string, context: EvaluationContext): ParsedFormula {
-  const savedValues = new Map(Object.entries(context.variables ?? {}));
-  const substituted = source.replace(MULTI_LETTER_NAME_PATTERN, (name) => {
-    const storedText = savedValues.get(name);
-    return storedText === undefined ? name : toValueToken(storedText);
-  });
+  const substituted = substituteLongNames(source, context);
 
   const name = substituted
     .match(CALLED_WORD_PATTERN)

@@ -102,6 +102,7 @@ describe('solveEquation', () => {
   it.each([
     ['floor(x)=2', { start: 2, end: 3 }],
     ['abs(x)=x', { start: 0, end: 1e12 }],
+    ['abs(x+100)=x+100', { start: -100, end: 1e12 }],
   ])('reports the interval on which %s holds', (source, interval) => {
     expect(solve(source)).toMatchObject({ roots: [], intervals: [interval] });
   });

@@ -29,8 +29,10 @@ export type CompiledFunction =
   { ok: true; realFunction: RealFunction } | { ok: false; error: EngineError };
 
 const LOG_DIGIT_COUNT = 15;
-/** Unremarkable values of both signs, at which only an identity is likely to hold. */
-const IDENTITY_PROBES = [0.3719, -0.8263, 1.9137, -2.6491, 11.7083, -17.2357];
+/** Unremarkable values of both signs and many sizes, at which only an identity is likely to hold. */
+const IDENTITY_PROBES = [
+  0.3719, -0.8263, 1.9137, -2.6491, 41.7083, -57.2357, 987654321012.3, -987654321012.3,
+];
 
 function calculateLogMagnitude(result: EvaluationResult): number {
   if (!result.ok) return result.error.code === 'precision_limit' ? -Infinity : NaN;

@@ -12,7 +12,7 @@ import {
 import type { ToolInputs } from '../../../tool-catalog';
 import { MIN_EQUATION_COUNT } from '../../../tool-catalog/tools/equationSolver';
 import { FormReader } from '../form/FormReader';
-import { getFormulaErrorMessage, readFormulaSource } from '../form/formulaText';
+import { getFormulaErrorMessage, readFormulaSource, resolveFormulaText } from '../form/formulaText';
 import type { ToolContext } from '../form/toolEvaluation';
 import { createSolutionLine, formatRational } from './rootText';
 import { formatOperand } from './solutionSteps';
@@ -74,7 +74,11 @@ function formatRow(
   return `${leftSide} = ${formatRational(row[row.length - 1].value, options)}`;
 }
 
-function createSystemEvaluation(solution: ValidSolution, options: FormatOptions): SolverEvaluation {
+function createSystemEvaluation(
+  solution: ValidSolution,
+  resolvedInputs: Partial<SolverInputs>,
+  options: FormatOptions,
+): SolverEvaluation {
   if (solution.status === 'no_unique_solution') {
     const note = SINGULAR_NOTES[solution.reason];
     return {
@@ -119,6 +123,7 @@ function createSystemEvaluation(solution: ValidSolution, options: FormatOptions)
           })),
         },
         rows: equations.map((value, index) => ({ label: `Equation ${index + 1}`, value })),
+        resolvedInputs,
       },
     },
   };
@@ -149,10 +154,14 @@ function evaluateCoefficients(inputs: SolverInputs, context: ToolContext): Solve
       'Enter each equation’s coefficients to see the solution. A blank counts as 0.',
     );
   }
-  return createSystemEvaluation(
-    { ...solveLinearSystem(matrix), variableNames, matrix },
-    context.formatOptions,
-  );
+  const rows = rowTexts.map((texts, rowIndex) => {
+    const resolved = texts.map(
+      (text, columnIndex) => form.resolvedTexts[getCellName(rowIndex, columnIndex)] ?? text,
+    );
+    return { coefficients: resolved.slice(0, -1), constant: resolved[resolved.length - 1] };
+  });
+  const solution = { ...solveLinearSystem(matrix), variableNames, matrix };
+  return createSystemEvaluation(solution, { rows }, context.formatOptions);
 }
 
 function evaluateEquations(
@@ -172,9 +181,13 @@ function evaluateEquations(
     sources.push(normalized.source);
   }
   const solution = solveLinearEquations(sources, evaluationContext);
-  return solution.status === 'invalid'
-    ? reject(solution.equationIndex, getFormulaErrorMessage(solution.error))
-    : createSystemEvaluation(solution, formatOptions);
+  if (solution.status === 'invalid') {
+    return reject(solution.equationIndex, getFormulaErrorMessage(solution.error));
+  }
+  const equations = inputs.equations.map((text) =>
+    resolveFormulaText(text, solution.variableNames, evaluationContext),
+  );
+  return createSystemEvaluation(solution, { equations }, formatOptions);
 }
 
 export function evaluateSystem(inputs: SolverInputs, context: ToolContext): SolverEvaluation {

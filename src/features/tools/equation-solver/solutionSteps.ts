@@ -2,25 +2,16 @@ import { type FormatOptions, Rational } from '../../../engine';
 import type {
   EquationOutcome,
   LinearMethod,
-  NumericMethod,
   QuadraticMethod,
 } from '../../../math/equations/equationSolution';
 import type { DetailRow } from '../form/toolEvaluation';
-import { formatInput } from '../form/wording';
+import { formatSearchRange } from './outcomeText';
 import { formatRational } from './rootText';
 
 /** Parenthesizes a negative number or a fraction that follows an operator. */
 export function formatOperand(value: Rational, options: FormatOptions): string {
   const text = formatRational(value, options);
   return /[−/]/.test(text) ? `(${text})` : text;
-}
-
-export function formatSearchRange({ searchLimit }: NumericMethod, options: FormatOptions): string {
-  const limit =
-    searchLimit < 1e6
-      ? formatInput(Rational.of(searchLimit), options)
-      : `1E${Math.log10(searchLimit)}`;
-  return `−${limit} to ${limit}`;
 }
 
 function listLinearSteps(

@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
     width: '100%',
     marginLeft: '-100%',
     justifyContent: 'center',
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs + 1,
+    paddingBottom: spacing.xs - 1,
     pointerEvents: 'none',
   },
 });

@@ -1,9 +1,19 @@
 import { getErrorMessage } from '../../../components/numbers/errorMessages';
-import { type EvaluationContext, normalizeInput } from '../../../engine';
-import type { FormulaError } from '../../../math/equations/formula';
+import {
+  deserializeValue,
+  type EvaluationContext,
+  normalizeInput,
+  toInputText,
+  type Token,
+  tokenizeExpression,
+} from '../../../engine';
+import { type FormulaError, substituteLongNames } from '../../../math/equations/formula';
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
+const WORD_PATTERN = /[a-z]\w*/gi;
+/** Copying x² from a web page often gives x2. An e starts the exponent of a number. */
+const LETTER_WITH_DIGITS_PATTERN = /^[a-df-z]\d+$/i;
 const TRIGONOMETRY_PATTERN = /(sin|cos|tan|sec|csc|cot)(?!h)/i;
 
 export function toSuperscript(digits: string): string {
@@ -40,9 +50,52 @@ export function readFormulaSource(
   text: string,
   { variables = {} }: EvaluationContext,
 ): { ok: true; source: string } | { ok: false; message: string } {
-  const variableNames = Object.keys(variables);
+  // Unless x is named, the x in 3x−5 is read as a multiplication sign.
+  const variableNames = ['x', ...Object.keys(variables)];
+  const ambiguousWord = text
+    .match(WORD_PATTERN)
+    ?.find((word) => LETTER_WITH_DIGITS_PATTERN.test(word) && !variableNames.includes(word));
+  if (ambiguousWord) {
+    const [letter, digits] = [ambiguousWord[0], ambiguousWord.slice(1)];
+    return {
+      ok: false,
+      message: `Write “${ambiguousWord}” as ${letter}^${digits} or as ${digits}${letter}.`,
+    };
+  }
   const normalized = normalizeInput(text, { decimalSeparator: '.', variableNames });
   return normalized.ok ? normalized : { ok: false, message: getErrorMessage(normalized.error) };
+}
+
+function getStoredText(
+  { kind, text }: Token,
+  unknownNames: readonly string[],
+  context: EvaluationContext,
+): string | undefined {
+  if (kind === 'value') return text;
+  if (kind === 'ans') return context.ans ?? '0';
+  return kind === 'variable' && !unknownNames.includes(text)
+    ? context.variables?.[text]
+    : undefined;
+}
+
+/** Writes the values of Ans and of saved variables into text, so that it means the same later. */
+export function resolveFormulaText(
+  text: string,
+  unknownNames: readonly string[],
+  context: EvaluationContext,
+): string {
+  const normalized = readFormulaSource(text, context);
+  if (!normalized.ok) return text;
+  const source = substituteLongNames(normalized.source, context);
+  let resolved = source;
+  // From the end, so that the remaining spans stay valid.
+  for (const token of tokenizeExpression(source, { singleLetterVariables: true }).reverse()) {
+    const storedText = getStoredText(token, unknownNames, context);
+    if (storedText === undefined) continue;
+    const valueText = toInputText(deserializeValue(storedText), '.');
+    resolved = `${resolved.slice(0, token.span.start)}(${valueText})${resolved.slice(token.span.end)}`;
+  }
+  return resolved === source ? text : resolved;
 }
 
 export function getFormulaErrorMessage(error: FormulaError): string {

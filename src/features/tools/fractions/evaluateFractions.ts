@@ -1,10 +1,4 @@
-import {
-  formatInteger,
-  formatPercent,
-  type FormatOptions,
-  Rational,
-  serializeValue,
-} from '../../../engine';
+import { formatInteger, type FormatOptions, Rational, serializeValue } from '../../../engine';
 import {
   calculateFractionOperation,
   type FractionOperation,
@@ -19,7 +13,7 @@ import {
 import type { ToolInputs } from '../../../tool-catalog';
 import { FormReader } from '../form/FormReader';
 import type { DetailRow, ToolContext, ToolEvaluation } from '../form/toolEvaluation';
-import { formatApproximation } from '../form/wording';
+import { formatApproximation, formatPercentResult } from '../form/wording';
 import { formatFraction, formatMixedNumber, formatRepeatingDecimal } from './fractionText';
 import {
   hasSupportedDigitCount,
@@ -31,7 +25,6 @@ import {
 
 const CAPTION = 'Simplest form';
 const MAX_REPEATING_DECIMAL_COUNT = 24;
-const PERCENT_DECIMAL_PLACES = 2;
 
 export const FRACTION_OPERATIONS: Record<FractionOperation, { sign: string; name: string }> = {
   add: { sign: '+', name: 'Add' },
@@ -134,11 +127,10 @@ function listFinalSteps(unreduced: WrittenFraction, options: FormatOptions): Det
 }
 
 function listDecimalForms(value: Rational, options: FormatOptions): DetailRow[] {
-  const percent = value.multiply(Rational.HUNDRED);
-  const isPercentRounded = !percent.roundToDecimalPlaces(PERCENT_DECIMAL_PLACES).equals(percent);
+  const percent = formatPercentResult(value.multiply(Rational.HUNDRED), options);
   return [
     { label: 'Decimal', value: formatApproximation(value, options) },
-    { label: 'Percent', value: (isPercentRounded ? '≈ ' : '') + formatPercent(percent, options) },
+    { label: 'Percent', value: (percent.isRounded ? '≈ ' : '') + percent.text },
   ];
 }
 

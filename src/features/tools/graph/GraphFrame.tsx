@@ -22,7 +22,7 @@ const EDITING_FORM_HEIGHT = 150;
 const COMPACT_EDITING_FORM_HEIGHT = 100;
 const LANDSCAPE_PANEL_WIDTH = 340;
 
-function AngleUnitButton(): ReactNode {
+function AngleUnitButton({ isOnPanel = false }: { isOnPanel?: boolean }): ReactNode {
   const styles = useStyles();
   const { inputs, updateInputs } = useToolInputs('graph');
   const isRadians = inputs.angleUnit === 'rad';
@@ -34,7 +34,7 @@ function AngleUnitButton(): ReactNode {
       onPress={() => updateInputs({ angleUnit: isRadians ? 'deg' : 'rad', viewport: null })}
       style={({ pressed }) => [styles.angleUnit, pressed && styles.pressed]}
     >
-      <Badge label={isRadians ? 'RAD' : 'DEG'} />
+      <Badge label={isRadians ? 'RAD' : 'DEG'} isOnPanel={isOnPanel} />
     </Pressable>
   );
 }
@@ -59,7 +59,7 @@ export function GraphFrame({ save, plot, onResizePlot, children }: GraphFramePro
   const portraitPanel =
     keyboardHeight > 0
       ? { height: keyboardHeight + TOOLBAR_HEIGHT + formHeight, flexShrink: 1 }
-      : styles.fittedPanel;
+      : ({ maxHeight: isCompact ? '42%' : '50%' } as const);
   const landscapePanel = {
     width: LANDSCAPE_PANEL_WIDTH + insets.right,
     maxWidth: '50%',
@@ -106,7 +106,7 @@ export function GraphFrame({ save, plot, onResizePlot, children }: GraphFramePro
               <Text role="heading" variant="headline" style={styles.panelTitle}>
                 {title}
               </Text>
-              <AngleUnitButton />
+              <AngleUnitButton isOnPanel />
               <ResetButton toolId="graph" />
             </View>
           )}
@@ -121,7 +121,7 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surfaceDisplay },
   columns: { flexDirection: 'row' },
   plot: { flex: 1, overflow: 'hidden' },
-  fittedPanel: { maxHeight: '50%' },
+
   navigationAccessory: { position: 'absolute', right: sizes.touchTarget + spacing.xs },
   angleUnit: {
     minWidth: sizes.touchTarget,

@@ -3,9 +3,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { GraphMarker, PlottedFunction } from '../../../math/graph/markers';
 import { createPlotScales, type PlotSize, type Viewport } from '../../../math/graph/viewport';
-import { useFormatOptions } from '../../../state/settings/useSettings';
+
 import { useToolInputs } from '../../../state/tool-inputs/useToolInputs';
 import { useLayout } from '../../../theme';
+import { useToolContext } from '../form/useTool';
 import { useResultAnnouncement } from '../layout/ResultHeader';
 import { useToolSave } from '../layout/useToolSave';
 import { FunctionList } from './FunctionList';
@@ -27,7 +28,8 @@ const MIN_HEIGHT_FOR_CONTROLS = 200;
 
 export function GraphScreen(): ReactNode {
   const { inputs, updateInputs } = useToolInputs('graph');
-  const options = useFormatOptions();
+  const context = useToolContext();
+  const options = context.formatOptions;
   const { width, height, isLandscape, panelRadius } = useLayout();
   const safeArea = useSafeAreaInsets();
   const [plotSize, setPlotSize] = useState<PlotSize>({ width, height: height / 2 });
@@ -41,7 +43,7 @@ export function GraphScreen(): ReactNode {
   const definitions = [...plotted]
     .sort((left, right) => Number(right === selected) - Number(left === selected))
     .map(({ index }) => formatDefinition(inputs.functions[index], index));
-  const evaluation = createGraphEvaluation(definitions, foundMarkers, options);
+  const evaluation = createGraphEvaluation(inputs.functions, definitions, foundMarkers, context);
   const save = useToolSave('graph', evaluation);
   useResultAnnouncement(evaluation);
 

@@ -85,6 +85,8 @@ const useStyles = createThemedStyles((colors) => ({
   group: {
     flexDirection: 'row',
     borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.segment,
   },

@@ -1,7 +1,7 @@
 import { formatNumber, type FormatOptions } from '../../../engine';
 import type { GraphMarker, GraphMarkers } from '../../../math/graph/markers';
-import { typesetFormula } from '../form/formulaText';
-import type { ToolEvaluation } from '../form/toolEvaluation';
+import { resolveFormulaText, typesetFormula } from '../form/formulaText';
+import type { ToolContext, ToolEvaluation } from '../form/toolEvaluation';
 import { formatCount } from '../form/wording';
 import { type FunctionInput, getFunctionName, removeDefinitionPrefix } from './compileFunctions';
 
@@ -45,9 +45,10 @@ export function countMarkers(
 
 /** Describes the graph for History. definitions starts with the selected function. */
 export function createGraphEvaluation(
+  functions: FunctionInput[],
   definitions: string[],
   found: GraphMarkers | null,
-  options: FormatOptions,
+  { evaluationContext, formatOptions: options }: ToolContext,
 ): ToolEvaluation<'graph'> {
   if (!found || definitions.length === 0) return { caption: 'Graph', result: null };
   const { markers } = found;
@@ -60,6 +61,12 @@ export function createGraphEvaluation(
       text,
       record: {
         summary: definitions.join('; '),
+        resolvedInputs: {
+          functions: functions.map((input) => ({
+            ...input,
+            text: resolveFormulaText(removeDefinitionPrefix(input.text), ['x'], evaluationContext),
+          })),
+        },
         result: { format: 'text', text },
         outputs: {
           roots: roots.map(({ x }) => x),

@@ -1,6 +1,6 @@
 import type { GraphMarker, PlottedFunction } from '../../../math/graph/markers';
 import type { PlotScales, Point } from '../../../math/graph/viewport';
-import { sizes } from '../../../theme';
+import { sizes } from '../../../theme/metrics';
 
 /** The traced position on the selected function. */
 export interface Cursor {

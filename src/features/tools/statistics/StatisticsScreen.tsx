@@ -2,6 +2,7 @@ import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Histogram } from '../../../components/charts/Histogram';
+import { Button } from '../../../components/controls';
 import { SectionHeader } from '../../../components/structure';
 import { useToolInputs } from '../../../state/tool-inputs/useToolInputs';
 import { useLayout } from '../../../theme';
@@ -51,6 +52,13 @@ export function StatisticsScreen(): ReactNode {
           errorMessage={evaluation.errors?.values}
         />
       </View>
+      {evaluation.hasAmbiguousComma && (
+        <Button
+          label="Read commas as decimal marks"
+          variant="secondary"
+          onPress={() => updateInputs({ decimalSeparator: ',' })}
+        />
+      )}
       {result?.skippedNotice ? <Footnote text={result.skippedNotice} /> : null}
       {result && <SummaryGrid rows={result.summaryRows} />}
     </ToolLayout>

@@ -27,7 +27,10 @@ interface StatisticsDetails {
   skippedNotice: string | null;
 }
 
-type StatisticsEvaluation = ToolEvaluation<'statistics', StatisticsDetails>;
+interface StatisticsEvaluation extends ToolEvaluation<'statistics', StatisticsDetails> {
+  /** True when the values fail because a comma may be a decimal mark. */
+  hasAmbiguousComma?: boolean;
+}
 
 function formatStatistic(value: Numeric | null, options: FormatOptions): string {
   return value ? formatApproximation(value, options) : 'Needs 2 values';
@@ -106,7 +109,14 @@ export function evaluateStatistics(
   }
   const decimalSeparator = inputs.decimalSeparator ?? options.decimalSeparator;
   const parsed = parseNumberList(inputs.values, { decimalSeparator });
-  if (!parsed.ok) return createInvalidEvaluation(getListErrorMessage(parsed.error, options));
+  if (!parsed.ok) {
+    const hasAmbiguousComma =
+      parsed.error.code === 'ambiguous_separator' && decimalSeparator === '.';
+    return {
+      ...createInvalidEvaluation(getListErrorMessage(parsed.error, options)),
+      hasAmbiguousComma,
+    };
+  }
   const { values, skippedItems } = parsed;
   if (values.length === 0) return createInvalidEvaluation('Enter at least one number.');
 
