@@ -22,7 +22,7 @@ export function createEntry(overrides: Partial<HistoryEntry> = {}): HistoryEntry
     label: null,
     pinned: false,
     createdAt,
-    dayKey: getDayKey(new Date(createdAt)),
+    dayKey: overrides.dayKey ?? getDayKey(new Date(createdAt)),
     ...overrides,
   };
 }

@@ -1,7 +1,5 @@
 import type { EntryKind, ResultFormat } from '../schema';
 
-export const MAX_LABEL_LENGTH = 40;
-
 /** What a list row or an export needs: an entry without its expression and payload. */
 export interface HistoryEntrySummary {
   id: string;

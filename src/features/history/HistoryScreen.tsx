@@ -65,7 +65,8 @@ export function HistoryScreen(): ReactNode {
 
   function openExport(): void {
     if (totalCount) setIsExportOpen(true);
-    else showToast({ message: 'Nothing to export' });
+    else
+      showToast({ message: totalCount === 0 ? 'Nothing to export' : 'Couldn’t read your history' });
   }
 
   function loadNextPage(): void {

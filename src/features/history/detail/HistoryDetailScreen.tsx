@@ -8,7 +8,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton, Text } from '../../../components/controls';
 import { useHistoryCommands } from '../../../components/history/useHistoryCommands';
 import { ListGroup, ListRow, navigateBack, NavigationBar } from '../../../components/structure';
+import { PanelScreen } from '../../../components/structure/PanelScreen';
 import type { HistoryEntry } from '../../../db/history/historyEntry';
+import { formatExpression } from '../../../engine';
 import { parseEntryPayload } from '../../../state/history/entryPayload';
 import { useEntry } from '../../../state/history/useHistoryQueries';
 import { useFormatOptions } from '../../../state/settings/useSettings';
@@ -16,7 +18,6 @@ import { createThemedStyles, radius, spacing } from '../../../theme';
 import { getEntryTitle } from '../entryDisplay';
 import { HistoryNotice } from '../HistoryNotice';
 import { LoadFailure } from '../list/emptyStates';
-import { DetailLayout } from './DetailLayout';
 import { EntryActions } from './EntryActions';
 import { CalculationResult, CaptionedResult } from './EntryResult';
 import { ReuseButtons } from './ReuseButtons';
@@ -52,7 +53,7 @@ export function HistoryDetailScreen(): ReactNode {
         <HistoryNotice
           icon={SearchX}
           title="Entry not found"
-          message="It was deleted, or removed because of its age."
+          message="It was deleted, or it expired."
           action={{ label: 'Open history', onPress: () => router.dismissTo('/history') }}
         />
       )}
@@ -73,7 +74,11 @@ function EntryDetail({
   const context = details?.payload.context;
   const answer = details && details.kind !== 'calc' ? details.payload : null;
   const answerRows = answer?.rows ?? [];
+  const hasCalculationRow = entry.kind === 'ai' && entry.expression !== '';
   const panelRows = [
+    ...(hasCalculationRow
+      ? [{ label: 'Calculation', value: formatExpression(entry.expression, formatOptions) }]
+      : []),
     ...answerRows.slice(MAX_STATISTIC_COUNT),
     ...(context ? describeSavedContext(entry.expression, context, formatOptions) : []),
   ];
@@ -81,14 +86,15 @@ function EntryDetail({
   const note = details ? explanation : MALFORMED_PAYLOAD_MESSAGE;
 
   return (
-    <DetailLayout
-      navigationBar={
+    <PanelScreen
+      isFullScreen
+      header={
         <NavigationBar
           title={getEntryTitle(entry)}
           action={<IconButton icon={Trash} label="Delete" color="danger" onPress={onDelete} />}
         />
       }
-      result={
+      display={
         entry.kind === 'calc' ? (
           <CalculationResult entry={entry} />
         ) : (
@@ -114,7 +120,7 @@ function EntryDetail({
         </ListGroup>
       )}
       <EntryActions entry={entry} details={details} />
-    </DetailLayout>
+    </PanelScreen>
   );
 }
 

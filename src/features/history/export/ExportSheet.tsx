@@ -10,11 +10,12 @@ import { formatEntryCount } from '../../../components/history/storageText';
 import { BottomSheet, ListGroup, ListRow, SectionHeader } from '../../../components/structure';
 import { useEntryPages } from '../../../state/history/useHistoryQueries';
 import { useFormatOptions } from '../../../state/settings/useSettings';
-import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
+import { createThemedStyles, radius, sizes, spacing, useLayout } from '../../../theme';
 import { EXPORT_FORMATS, type ExportFormatId } from './exportFormats';
 import { useExport } from './useExport';
 
 const PREVIEW_LINE_COUNT = 4;
+const SHORT_PREVIEW_LINE_COUNT = 2;
 
 const FORMAT_OPTIONS: { id: ExportFormatId; title: string; subtitle: string; icon: LucideIcon }[] =
   [
@@ -80,12 +81,14 @@ export function ExportSheet({ isOpen, entryCount, onClose }: ExportSheetProps): 
 
 function ExportPreview({ formatId }: { formatId: ExportFormatId }): ReactNode {
   const styles = useStyles();
+  const { isCompact, isLandscape } = useLayout();
+  const lineCount = isCompact && isLandscape ? SHORT_PREVIEW_LINE_COUNT : PREVIEW_LINE_COUNT;
   const { header, formatEntries } = EXPORT_FORMATS[formatId];
   const entries = useEntryPages({}, true).data?.pages[0].entries ?? [];
-  const lines = (header + formatEntries(entries.slice(0, PREVIEW_LINE_COUNT)))
+  const lines = (header + formatEntries(entries.slice(0, lineCount)))
     .trim()
     .split(/\r?\n/)
-    .slice(0, PREVIEW_LINE_COUNT);
+    .slice(0, lineCount);
   return (
     <View style={styles.preview}>
       {lines.map((line, index) => (
@@ -124,9 +127,9 @@ function ExportProgress({ fraction }: { fraction: number }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   preview: {
-    minHeight: 108,
     gap: spacing.xs,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     borderRadius: radius.xl,
     backgroundColor: colors.surfaceRaised,
   },

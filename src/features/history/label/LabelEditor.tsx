@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAX_LABEL_LENGTH } from '../../../assistant/labels/labelLength';
 import type { LabelSubject } from '../../../assistant/labels/labelSubject';
 import { Button, ButtonRow, FieldError, Text, TextInput } from '../../../components/controls';
 import { formatEntryCount } from '../../../components/history/storageText';
 import { BottomSheet, ConfirmDialog } from '../../../components/structure';
-import { MAX_LABEL_LENGTH } from '../../../db/history/historyEntry';
 import { useFormatOptions } from '../../../state/settings/useSettings';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { LabelSuggestion } from './LabelSuggestion';

@@ -30,7 +30,7 @@ const FILTER_OPTIONS: FilterOption[] = [
     label: 'Pinned',
     filter: { pinned: true },
     icon: Pin,
-    emptyMessage: 'Open an entry and pin it to keep it here for good.',
+    emptyMessage: 'Open an entry and pin it to keep it.',
   },
 ];
 

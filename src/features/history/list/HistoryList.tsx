@@ -61,7 +61,7 @@ export function HistoryList(props: HistoryListProps): ReactNode {
     const deleteEntry = (): Promise<boolean> => changeEntries({ type: 'delete' }, { ids: [id] });
     return (
       <SwipeToDelete
-        itemKey={id}
+        item={item.entry}
         width={width}
         isEnabled={selection === null}
         isRevealed={revealedId === id}

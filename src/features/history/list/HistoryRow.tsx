@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Icon, SelectionIndicator, Text } from '../../../components/controls';
 import { describeValue, getExactValue } from '../../../components/numbers/exactValue';
+import { getFontSize, getLineHeight } from '../../../components/numbers/textMetrics';
 import type { HistoryEntrySummary } from '../../../db/history/historyEntry';
 import { useServices } from '../../../services/ServicesProvider';
 import { useFormatOptions, useSettings } from '../../../state/settings/useSettings';
@@ -15,6 +16,7 @@ import { isResultFitting, RowResult } from './RowResult';
 
 export const ROW_HEIGHT = 68;
 const ICON_WIDTH = 24;
+const METADATA_LINE_HEIGHT = getLineHeight('caption', getFontSize('caption'));
 const TEXT_INSET = spacing.xl + ICON_WIDTH + spacing.md;
 /** The input keeps at least this fraction of the row's text width. */
 const MIN_INPUT_FRACTION = 0.4;
@@ -93,20 +95,26 @@ export function HistoryRow(props: HistoryRowProps): ReactNode {
       <View style={[styles.content, isStacked ? styles.stacked : styles.inline]}>
         <View style={[styles.description, !isStacked && styles.inlineDescription]}>
           <Text numberOfLines={isLargeText ? 2 : 1}>{input}</Text>
-          <View style={styles.metadata}>
-            {entry.pinned && <Icon icon={Pin} size={13} color="accent" isFilled />}
-            {tag !== null && (
-              <Text
-                variant="caption"
-                weight={entry.label ? 600 : 400}
-                color={entry.label ? 'accent' : 'textSecondary'}
-                numberOfLines={1}
-                style={styles.tag}
-              >
-                {tag}
-              </Text>
+          <View
+            style={[styles.metadata, !isLargeText && { height: METADATA_LINE_HEIGHT * fontScale }]}
+          >
+            {(entry.pinned || tag !== null) && (
+              <View style={styles.tags}>
+                {entry.pinned && <Icon icon={Pin} size={13} color="accent" isFilled />}
+                {tag !== null && (
+                  <Text
+                    variant="caption"
+                    weight={entry.label ? 600 : 400}
+                    color={entry.label ? 'accent' : 'textSecondary'}
+                    numberOfLines={1}
+                    style={styles.tag}
+                  >
+                    {tag}
+                  </Text>
+                )}
+              </View>
             )}
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.time}>
+            <Text variant="caption" color="textSecondary">
               {tag === null ? time : `· ${time}`}
             </Text>
           </View>
@@ -137,9 +145,16 @@ const useStyles = createThemedStyles((colors) => ({
   stacked: { gap: spacing.xs },
   description: { gap: 2 },
   inlineDescription: { flex: 1 },
-  metadata: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // A time that does not fit beside the label wraps out of view.
+  metadata: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, overflow: 'hidden' },
+  tags: {
+    maxWidth: '100%',
+    minHeight: METADATA_LINE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   tag: { flexShrink: 1 },
-  time: { flexShrink: 0 },
   divider: {
     position: 'absolute',
     left: TEXT_INSET,

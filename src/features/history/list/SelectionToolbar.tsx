@@ -43,7 +43,12 @@ export function SelectionToolbar(props: SelectionToolbarProps): ReactNode {
   }
 
   return (
-    <View style={[styles.toolbar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+    <View
+      style={[
+        styles.toolbar,
+        { paddingRight: insets.right, paddingBottom: Math.max(insets.bottom, spacing.sm) },
+      ]}
+    >
       <ButtonRow style={[styles.buttons, { paddingHorizontal: screenMargin }]}>
         <Button
           variant="secondary"

@@ -20,8 +20,8 @@ const ACTIVATION_DISTANCE = 10;
 const COLLAPSE_DURATION_MS = 200;
 
 interface SwipeToDeleteProps {
-  /** The list recycles rows; a new value resets the swipe. */
-  itemKey: string;
+  /** The list recycles rows, also for a restored entry; a new object resets the swipe. */
+  item: object;
   width: number;
   isEnabled: boolean;
   isRevealed: boolean;
@@ -33,7 +33,7 @@ interface SwipeToDeleteProps {
 
 /** A short swipe to the left reveals Delete; a swipe past half the width deletes at once. */
 export function SwipeToDelete(props: SwipeToDeleteProps): ReactNode {
-  const { itemKey, width, isEnabled, isRevealed, onRevealChange, onDelete, children } = props;
+  const { item, width, isEnabled, isRevealed, onRevealChange, onDelete, children } = props;
   const styles = useStyles();
   const playHaptic = useHaptics();
   const offset = useSharedValue(0);
@@ -44,11 +44,11 @@ export function SwipeToDelete(props: SwipeToDeleteProps): ReactNode {
   useLayoutEffect(() => {
     offset.set(0);
     collapseProgress.set(0);
-  }, [itemKey, offset, collapseProgress]);
+  }, [item, offset, collapseProgress]);
 
   useEffect(() => {
     if (collapseProgress.get() === 0) offset.set(withSpring(restingOffset, motion.panelSpring));
-  }, [restingOffset, offset, collapseProgress]);
+  }, [item, restingOffset, offset, collapseProgress]);
 
   async function finishDeletion(): Promise<void> {
     if (!(await onDelete())) {

@@ -81,7 +81,7 @@ export function HistoryUnavailable({ failure }: { failure: DatabaseFailure }): R
     <HistoryNotice
       icon={CircleAlert}
       title="History is unavailable"
-      message={`${DATABASE_FAILURE_MESSAGES[failure]} Nothing was deleted, and you can still calculate.`}
+      message={`${DATABASE_FAILURE_MESSAGES[failure]}\n\nNothing has been deleted.`}
       action={OPEN_CALCULATOR_ACTION}
     />
   );
