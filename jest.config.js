@@ -34,7 +34,10 @@ function createScreenProject(platform) {
     moduleNameMapper,
     testMatch: ['**/*.test.tsx'],
     testEnvironment: '<rootDir>/test/jest/screenEnvironment.js',
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+      '\\.onnx$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
     transformIgnorePatterns,
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
@@ -57,6 +60,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'model',
       testMatch: ['**/*.model.test.ts'],
+      testEnvironment: '<rootDir>/test/jest/modelEnvironment.js',
     },
     createScreenProject('ios'),
     createScreenProject('android'),

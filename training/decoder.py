@@ -1,6 +1,6 @@
 """A pointer decoder that writes a postfix expression over symbols and the question's numbers."""
 
-from dataclasses import dataclass
+from typing import NamedTuple
 
 import torch
 from torch import Tensor, nn
@@ -11,8 +11,7 @@ from layout import END_SYMBOL, START_SYMBOL, VALUE_COLUMN, Layout
 MASKED_LOGIT = -1e4
 
 
-@dataclass
-class Memory:
+class Memory(NamedTuple):
     """What every decoding step reads. A choice is a symbol or a token, in that order."""
 
     choice_inputs: Tensor
@@ -22,17 +21,6 @@ class Memory:
     is_selectable: Tensor
     attention_keys: Tensor
     attention_values: Tensor
-    initial_state: Tensor
-
-
-def step_gru(gru: nn.GRUCell, inputs: Tensor, states: Tensor) -> Tensor:
-    """Equals gru(inputs, states), but exports as MatMul: the quantizer fails on a reused Gemm."""
-    input_gates = (inputs @ gru.weight_ih.T + gru.bias_ih).chunk(3, -1)
-    state_gates = (states @ gru.weight_hh.T + gru.bias_hh).chunk(3, -1)
-    reset = (input_gates[0] + state_gates[0]).sigmoid()
-    update = (input_gates[1] + state_gates[1]).sigmoid()
-    candidate = (input_gates[2] + reset * state_gates[2]).tanh()
-    return candidate + update * (states - candidate)
 
 
 class ExpressionDecoder(nn.Module):
@@ -71,8 +59,10 @@ class ExpressionDecoder(nn.Module):
             is_selectable=prepend((symbol_indexes != START_SYMBOL).float(), is_slot)[:, None] > 0,
             attention_keys=split_heads(attention_keys),
             attention_values=split_heads(attention_values),
-            initial_state=self.initial_state(encodings[:, 0]).tanh(),
         )
+
+    def create_initial_state(self, encodings: Tensor) -> Tensor:
+        return self.initial_state(encodings[:, 0]).tanh()
 
     def score_choices(
         self, memory: Memory, states: Tensor, is_used: Tensor, stack_depths: Tensor
@@ -98,7 +88,7 @@ class ExpressionDecoder(nn.Module):
         memory = self.create_memory(tokens, encodings)
         previous = nn.functional.pad(targets[:, :-1], (1, 0), value=START_SYMBOL)
         previous_one_hot = nn.functional.one_hot(previous, len(memory.choice_arities)).float()
-        state = memory.initial_state
+        state = self.create_initial_state(encodings)
         states = []
         for step_input in (previous_one_hot @ memory.choice_inputs).unbind(1):
             state = self.gru(step_input, state)
@@ -106,30 +96,3 @@ class ExpressionDecoder(nn.Module):
         is_used = previous_one_hot.cumsum(1).clamp(max=1)
         stack_depths = (1 - memory.choice_arities[previous]).cumsum(1) - 1
         return self.score_choices(memory, torch.stack(states, dim=1), is_used, stack_depths)
-
-    def search(self, tokens: Tensor, encodings: Tensor, beam_width: int) -> tuple[Tensor, Tensor]:
-        """Beam search for one question. Returns choices [beam, step] and log probabilities."""
-        memory = self.create_memory(tokens, encodings)
-        choice_count = memory.choice_arities.shape[0]
-        choice_indexes = torch.arange(choice_count)
-        finished_scores = (choice_indexes != END_SYMBOL).float() * MASKED_LOGIT
-        choice_inputs = memory.choice_inputs[0]
-
-        sequences = torch.full((beam_width, 1), START_SYMBOL)
-        choices = sequences[:, 0]
-        scores = (torch.arange(beam_width) > 0).float() * MASKED_LOGIT
-        states = memory.initial_state.expand(beam_width, -1)
-        is_used = torch.zeros(beam_width, choice_count)
-        stack_depths = torch.zeros(beam_width, dtype=torch.long)
-        for _ in range(self.layout.max_expression_length):
-            states = step_gru(self.gru, choice_inputs[choices], states)
-            step_scores = self.score_choices(memory, states[None], is_used, stack_depths)[0]
-            step_scores = torch.where(choices[:, None] == END_SYMBOL, finished_scores, step_scores)
-            scores, flat_indexes = (scores[:, None] + step_scores).flatten().topk(beam_width)
-            parents = flat_indexes.div(choice_count, rounding_mode="trunc")
-            choices = flat_indexes - parents * choice_count
-            states = states[parents]
-            is_used = torch.maximum(is_used[parents], (choices[:, None] == choice_indexes).float())
-            stack_depths = stack_depths[parents] + 1 - memory.choice_arities[choices]
-            sequences = torch.cat([sequences[parents], choices[:, None]], dim=1)
-        return sequences[:, 1:], scores

@@ -12,8 +12,9 @@ from onnxruntime.quantization import QuantType, quantize_dynamic
 from torch.optim.swa_utils import AveragedModel
 
 import encoder
+from inference import BEAM_WIDTH, InferenceGraph
 from layout import INPUT_COLUMN_COUNT, read_json, read_layout
-from network import BEAM_WIDTH, AssistantNetwork
+from network import AssistantNetwork
 
 INPUT_NAME = "tokenFeatures"
 OUTPUT_NAMES = [
@@ -29,11 +30,12 @@ TRACED_TOKEN_COUNT = 17
 
 def write_onnx_model(network: AssistantNetwork, model_path: Path) -> None:
     traced_input = torch.ones(TRACED_TOKEN_COUNT, INPUT_COLUMN_COUNT, dtype=torch.int32)
+    graph = InferenceGraph(network.eval().requires_grad_(False), traced_input)
     with tempfile.TemporaryDirectory() as temporary_directory:
         float_path = Path(temporary_directory) / "float.onnx"
         # The dynamo exporter fixes the token count at TRACED_TOKEN_COUNT without a warning.
         torch.onnx.export(
-            network.eval(),
+            torch.jit.trace(graph.eval(), traced_input, check_trace=False),
             (traced_input,),
             float_path,
             dynamo=False,

@@ -7,9 +7,6 @@ from decoder import ExpressionDecoder
 from encoder import FEED_FORWARD_WIDTH, WIDTH, Encoder
 from layout import Layout
 
-BEAM_WIDTH = 8
-TOP_INTENT_COUNT = 5
-
 
 class AssistantNetwork(nn.Module):
     def __init__(self, layout: Layout) -> None:
@@ -34,20 +31,3 @@ class AssistantNetwork(nn.Module):
         """Returns the role logits of each token, given an intent. The arguments broadcast."""
         hidden = self.role_hidden(token_encodings) + self.role_intents(intents)
         return self.role_head(hidden.relu())
-
-    def forward(self, token_features: Tensor) -> tuple[Tensor, ...]:
-        """The exported graph. token_features is one question, int32 [length, column]."""
-        tokens = token_features.long()[None]
-        encodings = self.encoder(tokens)
-        intent_logits, concept_logits = self.classify_question(encodings)
-        intent_scores, intents = intent_logits[0].log_softmax(-1).topk(TOP_INTENT_COUNT)
-        role_scores = self.classify_roles(encodings, intents[:, None]).log_softmax(-1)
-        expressions, expression_scores = self.decoder.search(tokens, encodings, BEAM_WIDTH)
-        return (
-            intents.int(),
-            intent_scores,
-            concept_logits[0].log_softmax(-1),
-            role_scores,
-            expressions.int(),
-            expression_scores,
-        )

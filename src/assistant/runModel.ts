@@ -1,6 +1,5 @@
 import type { InferenceSession, TensorConstructor } from 'onnxruntime-react-native';
 
-import { MAX_EXPRESSION_LENGTH } from './decoding/expressionSymbols';
 import { FEATURE_COLUMN_COUNT, type EncodedQuestion } from './encoding/encodeQuestion';
 
 /** A session on the model file, and the Tensor class of the runtime that created it. */
@@ -40,6 +39,7 @@ export async function runModel(
   const roleScores = outputs.roleScores.data as Float32Array;
   const roleCount = outputs.roleScores.dims[2];
   const expressions = outputs.expressions.data as Int32Array;
+  const stepCount = outputs.expressions.dims[1];
 
   return {
     intents: Array.from(outputs.intents.data as Int32Array, (intentIndex, rank) => ({
@@ -52,7 +52,7 @@ export async function runModel(
     })),
     conceptScores: outputs.conceptScores.data as Float32Array,
     expressions: Array.from(outputs.expressionScores.data as Float32Array, (score, rank) => ({
-      choices: expressions.slice(rank * MAX_EXPRESSION_LENGTH, (rank + 1) * MAX_EXPRESSION_LENGTH),
+      choices: expressions.slice(rank * stepCount, (rank + 1) * stepCount),
       score,
     })),
   };

@@ -39,6 +39,7 @@ export const PROSE_NOISE: NoiseRates = {
 
 const TYPO_RATE_PER_WORD = 0.18;
 const MIN_TYPO_WORD_LENGTH = 4;
+const OPTIONAL_COMMA_RATE = 0.15;
 const UPPER_CASE_RATE = 0.015;
 const KEYBOARD_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 const OPTIONAL_WORD_PATTERN = /^(?:the|an?|is|are|was|do|does|did|i|my|will|be|there|it|me|would)$/;
@@ -103,6 +104,14 @@ function listWordEdits(example: TrainingExample, rates: NoiseRates, random: Rand
     .filter((edit) => !example.roles?.some((role) => isOverlapping(role, edit)));
 }
 
+/** Adds the optional comma of "a, b, and c" and "she came, and she left". */
+function listCommaEdits({ question, roles }: TrainingExample, random: Random): Edit[] {
+  if (!random.nextBoolean(OPTIONAL_COMMA_RATE)) return [];
+  return [...question.matchAll(/(?<=[a-z%])(?= (?:and|but) )|(?<=,.*\d)(?= and )/g)]
+    .map((match) => ({ ...getMatchSpan(match), replacement: ',' }))
+    .filter((edit) => !roles?.some((role) => isOverlapping(role, edit)));
+}
+
 function listGreetingEdits(question: string, rates: NoiseRates, random: Random): Edit[] {
   const edits: Edit[] = [];
   if (random.nextBoolean(rates.greeting))
@@ -153,6 +162,7 @@ export function addNoise(
 ): TrainingExample {
   const edited = applyEdits(example, [
     ...listWordEdits(example, rates, random),
+    ...listCommaEdits(example, random),
     ...listGreetingEdits(example.question, rates, random),
   ]);
   return { ...edited, question: changeCase(edited.question, rates, random) };

@@ -18,14 +18,14 @@ const GENERATED_SOURCES: readonly ExampleSource[] = [
   {
     name: 'templates',
     credit: 'Model-written templates in training/templates',
-    weight: 50,
+    weight: 38,
     noise: PHONE_NOISE,
     sampleExample: (random) => generateTemplateExample(random.nextFloat),
   },
   {
     name: 'stories',
     credit: 'Model-written stories in training/stories',
-    weight: 35,
+    weight: 45,
     noise: PROSE_NOISE,
     sampleExample: (random) => generateStory(random.nextFloat),
   },
@@ -37,7 +37,7 @@ function createCorpusSources(corpusDirectory: string): ExampleSource[] {
     {
       name: 'public word problems',
       credit: 'GSM8K (Cobbe et al., 2021; MIT) and DMath (Kim et al., 2023; MIT)',
-      weight: 12,
+      weight: 15,
       noise: PROSE_NOISE,
       sampleExample: (random) => random.pick(wordProblems),
     },
@@ -46,7 +46,7 @@ function createCorpusSources(corpusDirectory: string): ExampleSource[] {
       credit:
         'CLINC150 (Larson et al., 2019; CC BY 3.0) and NLU Evaluation Data (Liu, Eshghi, ' +
         'Swietojanski and Rieser, 2019; CC BY 4.0), written by their crowd workers',
-      weight: 3,
+      weight: 2,
       noise: PHONE_NOISE,
       sampleExample: (random) => random.pick(outOfScopeQuestions),
     },

@@ -7,6 +7,7 @@ export interface ExpressionSymbol {
 
 /** Includes the end symbol. */
 export const MAX_EXPRESSION_LENGTH = 20;
+export const START_SYMBOL_INDEX = 0;
 export const END_SYMBOL_INDEX = 1;
 
 function defineSymbols(arity: number, textList: string): ExpressionSymbol[] {

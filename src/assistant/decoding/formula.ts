@@ -1,5 +1,5 @@
 import type { Entity } from '../entities/entity';
-import { END_SYMBOL_INDEX, EXPRESSION_SYMBOLS } from './expressionSymbols';
+import { END_SYMBOL_INDEX, EXPRESSION_SYMBOLS, START_SYMBOL_INDEX } from './expressionSymbols';
 
 interface Fragment {
   text: string;
@@ -55,6 +55,7 @@ export function createFormula(
 ): string | null {
   const stack: Fragment[] = [];
   for (const choice of choices) {
+    if (choice === START_SYMBOL_INDEX) continue;
     if (choice === END_SYMBOL_INDEX) return stack.length === 1 ? stack[0].text : null;
     if (choice >= EXPRESSION_SYMBOLS.length) {
       const entityIndex = entityTokenIndexes.indexOf(choice - EXPRESSION_SYMBOLS.length);

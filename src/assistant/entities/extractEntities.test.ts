@@ -93,6 +93,8 @@ describe('units', () => {
     ['40 m2 in sq. ft', ['square-meter', 'square-foot']],
     ['7 L/100 km in mpg', ['liter-per-100-kilometers', 'mile-per-us-gallon']],
     ['a 30-day trial', ['day']],
+    ['5k in miles', ['kilometer', 'mile']],
+    ['8 oz to ml', ['us-fluid-ounce', 'milliliter']],
     ['9 kilometres in milimeters', ['kilometer', 'millimeter']],
   ])('finds the units of %s', (question, expected) => {
     expect(extractUnitIds(question)).toEqual(expected);
@@ -137,6 +139,10 @@ describe('dates', () => {
 
   it.each(['february 30 2027', 'april 31'])('finds no date in the nonexistent %s', (question) => {
     expect(extract(question).filter(({ kind }) => kind === 'date')).toEqual([]);
+  });
+
+  it('does not read an interest rate before "apr" as a date', () => {
+    expect(extractValues('9000 at 6 apr')).toEqual(['9000', '6']);
   });
 
   it('does not read the verb "may" as a month', () => {

@@ -35,6 +35,9 @@ const PERIOD_OFFSETS: Readonly<Record<string, number>> = { next: 1, last: -1 };
 // A leap day recurs within this many years.
 const MAX_YEAR_SEARCH_COUNT = 8;
 const LAST_DAY = 31;
+/** Without one of these, "6 apr" is an interest rate. */
+const CALENDAR_WORD_PATTERN =
+  /\b(?:\w*days?|date|weeks?|sleeps|until|till?|since|between|born|old|\d+(?:st|nd|rd|th)|20\d\d)\b/;
 
 /** Returns the date in the year that yearText names, or else its next occurrence. */
 function resolveYear(
@@ -167,7 +170,9 @@ const DATE_RULES: readonly DateRule[] = [
 
 export function findDates(question: string, searchText: string, today: CalendarDate): DateEntity[] {
   const entities: DateEntity[] = [];
-  let remainingText = searchText;
+  let remainingText = CALENDAR_WORD_PATTERN.test(searchText)
+    ? searchText
+    : searchText.replace(/\bapr\b/g, '   ');
   for (const { pattern, read } of DATE_RULES) {
     for (const match of remainingText.match(pattern) ? remainingText.matchAll(pattern) : []) {
       const { value, precision = 'day', isYearInferred = false } = read(match, today);

@@ -44,7 +44,11 @@ function isOneEditApart(first: string, second: string): boolean {
   );
 }
 
-const findUnitIds = memoize((text) => findUnits(text.replace("''", '"')).map((unit) => unit.id));
+const findUnitIds = memoize((text) => {
+  const unitIds = findUnits(text.replace("''", '"')).map((unit) => unit.id);
+  // Runners write "10k".
+  return text.toLowerCase() === 'k' ? [...unitIds, 'kilometer'] : unitIds;
+});
 
 const canStartUnit = memoize(
   (word) => /^[°º']/.test(word) || getFirstWords().has(normalizeUnitName(word)),
@@ -95,6 +99,17 @@ function haveCommonCategory(first: UnitMention, second: UnitMention): boolean {
   return second.unitIds.some((id) => categories.includes(getUnit(id).category));
 }
 
+/** In "8 oz to ml", the fluid ounce comes first. */
+function preferSharedCategory(mention: UnitMention, mentions: readonly UnitMention[]): UnitMention {
+  const otherCategories = mentions
+    .filter((other) => other !== mention)
+    .map((other) => getUnit(other.unitIds[0]).category);
+  const sharedId = mention.unitIds.find((id) => otherCategories.includes(getUnit(id).category));
+  return sharedId === undefined
+    ? mention
+    : { ...mention, unitIds: [...new Set([sharedId, ...mention.unitIds])] };
+}
+
 /** Decides whether `in` means inches: it does in "5 in to cm" and "cm to in". */
 function isInchWord(mention: UnitMention, searchText: string, followsNumber: boolean): boolean {
   if (!matchAt(INCH_FOLLOWER_PATTERN, searchText, mention.span.end)) {
@@ -135,7 +150,7 @@ export function findUnitMentions(
     mentions.push(mention);
   });
 
-  return mentions.filter((mention) => {
+  const confirmedMentions = mentions.filter((mention) => {
     const spelling = mention.text.toLowerCase();
     if (!AMBIGUOUS_SPELLING_PATTERN.test(spelling)) return true;
     const followsNumber = numberEnds.has(getPrecedingIndex(searchText, mention));
@@ -144,4 +159,5 @@ export function findUnitMentions(
       (other) => other.text.toLowerCase() !== spelling && haveCommonCategory(mention, other),
     );
   });
+  return confirmedMentions.map((mention) => preferSharedCategory(mention, confirmedMentions));
 }
