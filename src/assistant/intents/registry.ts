@@ -45,7 +45,6 @@ const INTENTS: readonly Intent[] = [
 const INTENTS_BY_ID = new Map(INTENTS.map((intent) => [intent.id, intent]));
 
 export const INTENT_IDS = INTENTS.map(({ id }) => id);
-export const ROLE_IDS = [...new Set(INTENTS.flatMap(({ roles }) => roles.map(({ id }) => id)))];
 
 export function getIntent(id: string): Intent {
   const intent = INTENTS_BY_ID.get(id);

@@ -3,11 +3,11 @@ import type { IntentInput } from '../intentInput';
 import { defineRole } from '../role';
 import { getYears, toOperandSource } from './financeTerms';
 
-/** Interest compounds with each deposit, or yearly when there are none. */
+/** Interest compounds with each deposit, or monthly when there are none. */
 export const COMPOUNDING = defineRole('compounding', 'Compounding', 'frequency', {
   getDefault: (input) => ({
     kind: 'frequency',
-    value: input.list('deposit_frequency').at(0)?.value ?? '1',
+    value: input.list('deposit_frequency').at(0)?.value ?? '12',
   }),
 });
 

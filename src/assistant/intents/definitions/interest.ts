@@ -5,11 +5,17 @@ import { AnswerError } from '../answerError';
 import { createMeasure, createMoney, createPercent } from '../answerValues';
 import type { Calculation, Intent } from '../intent';
 import type { IntentInput } from '../intentInput';
-import { defineRole } from '../role';
+import { defineRole, type Role } from '../role';
 import { COMPOUNDING, getGrowthSource } from './compounding';
 import { getYears, INTEREST_RATE, TERM, toOperandSource } from './financeTerms';
 
 const SIMPLE_INTEREST_ROLES = [defineRole('principal', 'Principal', 'money'), INTEREST_RATE, TERM];
+
+/** Growth and discount rates are conventionally yearly. */
+const YEARLY_COMPOUNDING: Role = {
+  ...COMPOUNDING,
+  getDefault: () => ({ kind: 'frequency', value: '1' }),
+};
 
 function getSimpleInterestExpression(input: IntentInput): string {
   return input.fillTemplate(`{principal}*{interest_rate}%*${toOperandSource(getYears(input))}`);
@@ -72,7 +78,7 @@ export const INTEREST_INTENTS: Intent[] = [
         getDefault: () => ({ kind: 'number', value: '2' }),
       }),
       INTEREST_RATE,
-      COMPOUNDING,
+      YEARLY_COMPOUNDING,
     ],
     getExpression: (input) =>
       `ln(${input.getSource('multiple')})/ln(${getGrowthSource(input, Rational.ONE)})`,
@@ -84,7 +90,7 @@ export const INTEREST_INTENTS: Intent[] = [
   {
     id: 'present_value',
     title: 'Value today',
-    roles: [defineRole('goal', 'Future amount', 'money'), INTEREST_RATE, TERM, COMPOUNDING],
+    roles: [defineRole('goal', 'Future amount', 'money'), INTEREST_RATE, TERM, YEARLY_COMPOUNDING],
     getExpression: (input) => `${input.getSource('goal')}/${getGrowthSource(input)}`,
     calculate: (input) => ({
       caption: 'Value today',
@@ -94,10 +100,7 @@ export const INTEREST_INTENTS: Intent[] = [
   {
     id: 'effective_rate',
     title: 'Effective yearly rate',
-    roles: [
-      INTEREST_RATE,
-      { ...COMPOUNDING, getDefault: () => ({ kind: 'frequency', value: '12' }) },
-    ],
+    roles: [INTEREST_RATE, COMPOUNDING],
     getExpression: (input) => `(${getGrowthSource(input, Rational.ONE)}-1)*100`,
     calculate: (input) => ({
       caption: 'Effective rate',

@@ -116,7 +116,7 @@ function describeConversion(parts: Measurement[], units: Unit[]): Calculation {
       ]
     : [];
   return {
-    caption: 'Equals',
+    caption: units.length === 1 ? toUnit.pluralName : 'Converted',
     results,
     separator: isDistributed ? ' ' : ', ',
     details: ratioDetails,
