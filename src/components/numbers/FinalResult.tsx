@@ -59,7 +59,13 @@ export function FinalResult({
       style={[styles.container, align === 'left' ? styles.left : styles.right, style]}
     >
       {isRadicalLeading ? (
-        <RadicalResult {...rowProps} {...{ exact, align, isFinal, isSingleLine }} />
+        <RadicalResult
+          {...rowProps}
+          exact={exact}
+          align={align}
+          isFinal={isFinal}
+          isSingleLine={isSingleLine}
+        />
       ) : (
         <View style={styles.underlined}>
           <DecimalRow {...rowProps} exact={exact} emphasis={isFinal ? 'final' : 'normal'} />

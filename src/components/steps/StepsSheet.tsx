@@ -49,6 +49,7 @@ function StepsContent({ source, steps }: StepsProps): ReactNode {
           size={17}
           color="textSecondary"
           hasAccentOperators={false}
+          numberOfLines={4}
           style={styles.fill}
         />
         {isAssistantEnabled && !isExplaining && (

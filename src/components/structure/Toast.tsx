@@ -15,13 +15,14 @@ const TOAST_DURATION_MS = 5000;
 interface ToastOptions {
   message: string;
   icon?: LucideIcon;
+  durationMs?: number;
   action?: { label: string; onPress: () => void };
 }
 
 /** Shows a toast above the tab bar, replacing the visible one. */
 export function showToast(options: ToastOptions): void {
   dismissToast();
-  toast.custom(<Toast {...options} />, { duration: TOAST_DURATION_MS });
+  toast.custom(<Toast {...options} />, { duration: options.durationMs ?? TOAST_DURATION_MS });
 }
 
 export function dismissToast(): void {

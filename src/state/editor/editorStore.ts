@@ -68,7 +68,7 @@ export interface EditorStore {
   actions: EditorActions;
 }
 
-function findLimitError(tokens: readonly EditorToken[]): EngineError | null {
+export function findLimitError(tokens: readonly EditorToken[]): EngineError | null {
   const result = parseExpression(toSource(tokens));
   if (result.ok) return null;
   return result.error.code === 'too_long' || result.error.code === 'too_deep' ? result.error : null;

@@ -15,7 +15,6 @@ import { getDisplayMetrics } from './displayMetrics';
 import { DraftView } from './DraftView';
 import { EditMenu } from './EditMenu';
 import { RecentCalculations } from './RecentCalculations';
-import { useClipboardCommands } from './useClipboardCommands';
 
 /** Used for the one frame before the display is measured. */
 const ESTIMATED_HEIGHT = 180;
@@ -39,7 +38,6 @@ export function Display({ liveEvaluation, onOpenResult }: DisplayProps): ReactNo
   const isEmpty = useEditor((editorState) => editorState.draft.tokens.length === 0);
   const usedAns = useEditor(selectUsedAns);
   const options = useFormatOptions();
-  const clipboard = useClipboardCommands();
   const playHaptic = useHaptics();
   const [{ width, height }, setSize] = useState({
     width: windowWidth - 2 * spacing.xxl,
@@ -57,10 +55,10 @@ export function Display({ liveEvaluation, onOpenResult }: DisplayProps): ReactNo
     if (layout.width > 0 && layout.height > 0) setSize(layout);
   }
 
-  function openMenu(): void {
+  const openMenu = useCallback(() => {
     playHaptic('lightImpact');
     setIsMenuOpen(true);
-  }
+  }, [playHaptic]);
 
   const viewProps = { width, metrics, onOpenResult, onOpenMenu: openMenu };
   return (
@@ -90,12 +88,11 @@ export function Display({ liveEvaluation, onOpenResult }: DisplayProps): ReactNo
         {calculation ? (
           <CalculationView {...viewProps} calculation={calculation} />
         ) : (
-          <DraftView {...viewProps} {...{ height, liveEvaluation, clipboard }} />
+          <DraftView {...viewProps} height={height} liveEvaluation={liveEvaluation} />
         )}
       </View>
       {isMenuOpen && (
         <EditMenu
-          clipboard={clipboard}
           canCopy={!isEmpty}
           bottom={Math.min(contentHeight + spacing.xs, height - sizes.touchTarget)}
           onClose={closeMenu}

@@ -12,7 +12,6 @@ import type { DisplayMetrics } from './displayMetrics';
 import { EvaluationProgress } from './EvaluationProgress';
 import { ExpressionField } from './ExpressionField';
 import { LiveResult } from './LiveResult';
-import type { ClipboardCommands } from './useClipboardCommands';
 import { useErrorShake } from './useErrorShake';
 
 /** Most evaluations end sooner, and would only flash the progress indicator. */
@@ -23,14 +22,13 @@ interface DraftViewProps {
   height: number;
   metrics: DisplayMetrics;
   liveEvaluation: EvaluationResult | null;
-  clipboard: ClipboardCommands;
   onOpenMenu: () => void;
   onOpenResult: () => void;
 }
 
 /** The expression being typed, above its live result, an error or the progress of Equals. */
 export function DraftView(props: DraftViewProps): ReactNode {
-  const { width, height, metrics, liveEvaluation, clipboard, onOpenMenu, onOpenResult } = props;
+  const { width, height, metrics, liveEvaluation, onOpenMenu, onOpenResult } = props;
   const draft = useEditor((state) => state.draft);
   const error = useEditor((state) => state.error);
   const isEvaluating = useEditor((state) => state.isEvaluating);
@@ -66,7 +64,6 @@ export function DraftView(props: DraftViewProps): ReactNode {
           maxHeight={height - metrics.liveRowHeight}
           minFontSize={metrics.minExpressionSize}
           maxFontSize={isBlank ? metrics.placeholderSize : metrics.maxExpressionSize}
-          clipboard={clipboard}
           onLongPress={onOpenMenu}
         />
       </Animated.View>

@@ -6,18 +6,18 @@ import { View } from 'react-native';
 import { Button } from '../../../components/controls';
 import { useBackHandler } from '../../../components/structure';
 import { createThemedStyles, radius, shadows, spacing } from '../../../theme';
-import type { ClipboardCommands } from './useClipboardCommands';
+import { useClipboardCommands } from './useClipboardCommands';
 
 interface EditMenuProps {
-  clipboard: ClipboardCommands;
   canCopy: boolean;
   /** The distance from the bottom of the display. */
   bottom: number;
   onClose: () => void;
 }
 
-export function EditMenu({ clipboard, canCopy, bottom, onClose }: EditMenuProps): ReactNode {
+export function EditMenu({ canCopy, bottom, onClose }: EditMenuProps): ReactNode {
   const styles = useStyles();
+  const clipboard = useClipboardCommands();
   useBackHandler(true, onClose);
   const items = [
     ...(canCopy ? [{ label: 'Copy', icon: Copy, command: clipboard.copyExpression }] : []),

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { type GestureResponderEvent, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { getExpressionSegments } from './expressionSegments';
@@ -17,10 +17,9 @@ import {
   WRAPPED_LINE_HEIGHT,
 } from './expressionLayout';
 import { SegmentView } from './SegmentView';
-import type { ClipboardCommands } from './useClipboardCommands';
+import { useClipboardCommands } from './useClipboardCommands';
 
-/** Part of a third line shows that the expression continues. */
-const MAX_VISIBLE_LINE_COUNT = 2.5;
+const MAX_VISIBLE_LINE_COUNT = 2;
 
 /** Room for the caret beyond the right margin, inside the scroll view's clip. */
 const CARET_GUTTER = spacing.sm;
@@ -38,16 +37,18 @@ interface ExpressionFieldProps {
   maxHeight: number;
   minFontSize: number;
   maxFontSize: number;
-  clipboard: ClipboardCommands;
   onLongPress: () => void;
 }
 
 /** The expression being typed, with its own caret. It never opens the system keyboard. */
-export function ExpressionField(props: ExpressionFieldProps): ReactNode {
-  const { draft, width, maxHeight, minFontSize, maxFontSize, clipboard, onLongPress } = props;
+export const ExpressionField = memo(function ExpressionField(
+  props: ExpressionFieldProps,
+): ReactNode {
+  const { draft, width, maxHeight, minFontSize, maxFontSize, onLongPress } = props;
   const { tokens, caretIndex } = draft;
   const options = useFormatOptions();
   const { moveCaret } = useEditorActions();
+  const clipboard = useClipboardCommands();
   const scrollViewRef = useRef<ScrollView>(null);
   const segmentWidthsRef = useRef<number[]>([]);
   const touchRef = useRef({ locationX: 0, locationY: 0 });
@@ -59,10 +60,8 @@ export function ExpressionField(props: ExpressionFieldProps): ReactNode {
   );
   const { fontSize, lines } = layOutExpression(segments, width, minFontSize, maxFontSize);
   const lineHeight = Math.ceil(fontSize * (lines.length > 1 ? WRAPPED_LINE_HEIGHT : LINE_HEIGHT));
-  const viewportHeight = Math.max(
-    lineHeight,
-    Math.min(maxHeight, MAX_VISIBLE_LINE_COUNT * lineHeight),
-  );
+  const fittingLineCount = Math.max(1, Math.floor(maxHeight / lineHeight));
+  const viewportHeight = Math.min(fittingLineCount, MAX_VISIBLE_LINE_COUNT) * lineHeight;
 
   const caretOffset = getCaretOffset(draft);
   const caretBoundary = segments.filter((segment) => segment.sourceEnd <= caretOffset).length;
@@ -157,7 +156,7 @@ export function ExpressionField(props: ExpressionFieldProps): ReactNode {
       </Pressable>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginRight: -CARET_GUTTER },

@@ -67,7 +67,9 @@ function CalculationRow({ source, storedText }: { source: string; storedText: st
           >
             {expressionText}
           </Text>
-          <Text {...textProps}>{resultText}</Text>
+          <Text {...textProps} style={styles.result}>
+            {resultText}
+          </Text>
         </>
       )}
     </Pressable>
@@ -85,4 +87,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   expression: { flexShrink: 1 },
+  result: { flexShrink: 0 },
 });

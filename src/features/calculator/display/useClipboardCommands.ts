@@ -8,7 +8,7 @@ import { useFormatOptions } from '../../../state/settings/useSettings';
 import { useVariables } from '../../../state/variables/useVariables';
 import { parsePastedText } from './parsePastedText';
 
-export interface ClipboardCommands {
+interface ClipboardCommands {
   copyExpression: () => void;
   pasteExpression: () => void;
 }

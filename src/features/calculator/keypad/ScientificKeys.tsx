@@ -17,6 +17,7 @@ const COLUMN_COUNT = 6;
 const MIN_LABEL_SIZE = 11;
 /** Of the key's width. At this size nearly every label fits, so the labels look uniform. */
 const MAX_LABEL_SIZE_FRACTION = 0.3;
+const MIN_UNIFORM_LABEL_SIZE = 13;
 
 interface ScientificKeysProps {
   rowCount: number;
@@ -40,10 +41,8 @@ export const ScientificKeys = memo(function ScientificKeys({
   const [isSecondLayer, setIsSecondLayer] = useState(false);
   const [firstRow, ...otherRows] = isSecondLayer ? SECONDARY_KEY_ROWS : PRIMARY_KEY_ROWS;
   const keyWidth = (width - (COLUMN_COUNT - 1) * gap) / COLUMN_COUNT;
-  const maxLabelSize = Math.min(
-    isCompact ? 16 : 18,
-    Math.round(keyWidth * MAX_LABEL_SIZE_FRACTION),
-  );
+  const uniformLabelSize = Math.max(MIN_UNIFORM_LABEL_SIZE, keyWidth * MAX_LABEL_SIZE_FRACTION);
+  const maxLabelSize = Math.min(isCompact ? 16 : 18, Math.round(uniformLabelSize));
 
   function insert(input: ScientificKeyDefinition['input']): void {
     insertInput(input);

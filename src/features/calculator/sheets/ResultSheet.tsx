@@ -9,6 +9,7 @@ import { BottomSheet, ListGroup, ListRow, useCopyText } from '../../../component
 import { useVariableEditor } from '../../../components/variables/useVariableEditor';
 import {
   formatMoreDigits,
+  type FormatOptions,
   type FormattedValue,
   formatValue,
   serializeValue,
@@ -29,6 +30,11 @@ interface ResultSheetProps {
 function getExactText({ fraction, exactForm }: FormattedValue): string | null {
   if (!fraction) return exactForm?.text ?? null;
   return `${fraction.isNegative ? '−' : ''}${fraction.numerator}/${fraction.denominator}`;
+}
+
+/** Adds a zero-width space after each group separator, so that lines break between groups. */
+function allowGroupBreaks(text: string, { groupSeparator }: FormatOptions): string {
+  return groupSeparator === '' ? text : text.replaceAll(groupSeparator, `${groupSeparator}\u200b`);
 }
 
 /** Shows a result with more digits, and copies it in any of its forms. */
@@ -95,9 +101,8 @@ function ResultDetails({ value, onClose }: Omit<ResultSheetProps, 'isOpen'>): Re
             variant="valueLarge"
             size={detailed.text.length > MAX_LARGE_TEXT_LENGTH ? 17 : undefined}
             weight={400}
-            selectable
           >
-            {detailed.text}
+            {allowGroupBreaks(detailed.text, options)}
           </Text>
         </>
       </ListGroup>
