@@ -22,18 +22,44 @@ export function deriveFormula(
   target: string,
   statedVariables: string[],
 ): string | null {
-  const equations = listEquations(story);
+  const omittedTerms = listOmittedTerms(story, statedVariables);
+  const equations = listEquations(story).map(({ left, right }) => ({
+    left,
+    right: removeTerms(right, omittedTerms),
+  }));
   const isOverdetermined = statedVariables.some((name) => {
     const otherVariables = statedVariables.filter((other) => other !== name);
     return solveVariable(name, equations, otherVariables, []) !== null;
   });
   if (isOverdetermined) return null;
 
-  const formula = substituteVariables(target, equations, statedVariables, []);
+  const formula = substituteVariables(
+    removeTerms(target, omittedTerms),
+    equations,
+    statedVariables,
+    [],
+  );
   if (formula === null || hasCancelledVariable(formula)) return null;
+  // Without its optional terms, a formula may leave nothing to calculate.
+  if (story.optionalTerms && (!/[-+*/]/.test(formula) || /(?<![\w.])0(?![\w.])/.test(formula)))
+    return null;
   return parse(formula)
     .toString({ parenthesis: 'auto' })
     .replace(/ ([-+*/^]) /g, '$1');
+}
+
+export function listOmittedTerms(story: Story, statedVariables: string[]): string[] {
+  return (story.optionalTerms ?? []).filter((name) => !statedVariables.includes(name));
+}
+
+/** Removes `+name`, `-name` and `+name*factor` for each of names, and then a leading `0+`. */
+function removeTerms(formula: string, names: string[]): string {
+  return names
+    .reduce(
+      (text, name) => text.replace(new RegExp(`[-+]${name}\\b(\\*[\\w.]+)?`, 'g'), ''),
+      formula,
+    )
+    .replace(/(?<![\w.])0\+/, '');
 }
 
 /** Detects a detour such as (a - b) + b, by changing one variable at a time. */

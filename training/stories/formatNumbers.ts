@@ -52,6 +52,8 @@ export function formatLiterals(
     let literal: Literal | null;
     if (story.variables[name] === 'percent') literal = formatPercent(value, random);
     else if (Number.isInteger(value)) literal = formatInteger(value, isInWords, random);
+    else if (hasFractions && style.fractionDecimalPlaces !== null)
+      literal = createLiteral(Number(value.toFixed(style.fractionDecimalPlaces)));
     else if (isShare || hasFractions) literal = formatFraction(value, isInWords && isShare, random);
     else literal = formatDecimal(value);
     if (literal === null) return null;
@@ -107,9 +109,11 @@ function formatInteger(value: number, isInWords: boolean, random: Random): Liter
 }
 
 function formatDecimal(value: number): Literal | null {
-  return /^\d+\.\d{1,3}$/.test(String(value))
-    ? { text: String(value), source: String(value) }
-    : null;
+  return /^\d+\.\d{1,3}$/.test(String(value)) ? createLiteral(value) : null;
+}
+
+function createLiteral(value: number): Literal {
+  return { text: String(value), source: String(value) };
 }
 
 function formatFraction(value: number, isInWords: boolean, random: Random): Literal | null {

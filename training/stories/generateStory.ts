@@ -1,6 +1,6 @@
 import { createRandom, type Random } from '../generator/template/random';
 import type { TrainingExample } from '../generator/trainingExample';
-import { deriveFormula, listVariables, VARIABLE_PATTERN } from './deriveFormula';
+import { deriveFormula, listOmittedTerms, listVariables, VARIABLE_PATTERN } from './deriveFormula';
 import { expandTemplate } from './expandTemplate';
 import { STORIES } from './families';
 import { formatLiterals, insertLiterals } from './formatNumbers';
@@ -49,12 +49,13 @@ export function renderStory(story: Story, target: string, random: Random): Train
 }
 
 function createDraft(story: Story, target: string, random: Random): Draft | null {
-  const orderedFacts = story.facts.map((fact) => expandFact(fact, target, random));
+  const orderedFacts = story.facts.map((fact) => expandFact(fact, story, target, random));
   const facts = story.isUnordered ? random.shuffle(orderedFacts) : orderedFacts;
   if (random.nextBoolean(story.distractors ? DISTRACTOR_PROBABILITY : ASIDE_PROBABILITY)) {
-    const distractor = expandFact(story.distractors ?? '<aside>', target, random);
+    const distractor = expandFact(story.distractors ?? '<aside>', story, target, random);
     facts.splice(random.nextInteger(0, facts.length), 0, distractor);
   }
+  if (story.introduction) facts.unshift(expandFact(story.introduction, story, target, random));
   if (random.nextBoolean(OPENING_PROBABILITY)) facts.unshift(expandTemplate('<opening>', random));
   // A question template may start with facts of its own.
   const sentences = [...facts, expandTemplate(story.questions[target], random)]
@@ -75,10 +76,13 @@ function createDraft(story: Story, target: string, random: Random): Draft | null
 }
 
 /** Returns '' when the fact cannot be told without stating the target's value. */
-function expandFact(template: string, target: string, random: Random): string {
+function expandFact(template: string, story: Story, target: string, random: Random): string {
   for (let attempt = 0; attempt < MAX_FACT_ATTEMPT_COUNT; attempt++) {
     const fact = expandTemplate(template, random).replace(/(\$?)\{(\w+)\?\}/g, (_, sign, name) => {
-      if (name !== target && !random.nextBoolean(VAGUE_PROBABILITY)) return `${sign}{${name}}`;
+      // An unstated optional term counts as 0, so it cannot be "some".
+      const canBeVague = !story.optionalTerms?.includes(name);
+      const isVague = name === target || (canBeVague && random.nextBoolean(VAGUE_PROBABILITY));
+      if (!isVague) return `${sign}{${name}}`;
       return sign ? 'some money' : 'some';
     });
     if (!fact.includes(`{${target}}`)) return fact.trim();
@@ -93,8 +97,12 @@ function fillDraft(
   random: Random,
 ): TrainingExample | null {
   const style = sampleNumberStyle(random);
-  const values = sampleVariables(story, style, random);
-  const allValues = [...values.values(), evaluateFormula(formula, values)];
+  const omittedTerms = listOmittedTerms(story, statedVariables);
+  const values = sampleVariables(story, omittedTerms, style, random);
+  const storyValues = [...values]
+    .filter(([name]) => !omittedTerms.includes(name))
+    .map(([, value]) => value);
+  const allValues = [...storyValues, evaluateFormula(formula, values)];
   if (!allValues.every((value) => Number.isFinite(value) && (story.isSigned || value > 0))) {
     return null;
   }

@@ -26,11 +26,11 @@ const YOU = { subject: 'you', object: 'you', possessive: 'your' };
 const SPEAKER_PROBABILITY = 0.25;
 const PRONOUN_PROBABILITY = 0.55;
 
-/** Replaces {A} to {D}. A pronoun appears only where it has exactly one possible antecedent. */
+/** Replaces {A} to {F}. A pronoun appears only where it has exactly one possible antecedent. */
 export function insertPeople(text: string, random: Random): string {
   const people = new Map<string, Person>();
-  const hasOnePerson = !/\{[B-D]/.test(text);
-  return text.replace(/\{([A-D])(?:\.(him|his|s))?\}/g, (_, key: string, form?: string) => {
+  const hasOnePerson = !/\{[B-F]/.test(text);
+  return text.replace(/\{([A-F])(?:\.(him|his|s))?\}/g, (_, key: string, form?: string) => {
     const isIntroduced = people.has(key);
     const person =
       people.get(key) ?? createDistinctPerson(key, hasOnePerson, [...people.values()], random);

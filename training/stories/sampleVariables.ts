@@ -6,6 +6,8 @@ import type { Story } from './story';
 export interface NumberStyle {
   maxCount: number;
   measureNotation: 'integer' | 'decimal' | 'fraction';
+  /** Where set, a fraction is written as a decimal of this length: 0.3333. */
+  fractionDecimalPlaces: number | null;
   hasCents: boolean;
 }
 
@@ -34,19 +36,25 @@ export function sampleNumberStyle(random: Random): NumberStyle {
   return {
     maxCount: random.pick(MAX_COUNTS),
     measureNotation: random.pick(['integer', 'integer', 'decimal', 'decimal', 'fraction']),
+    fractionDecimalPlaces: random.pick([null, null, null, 4, 10]),
     hasCents: random.nextBoolean(0.5),
   };
 }
 
 /** Also draws x and y, the variables of distractor sentences. */
-export function sampleVariables(story: Story, style: NumberStyle, random: Random): VariableValues {
+export function sampleVariables(
+  story: Story,
+  omittedTerms: string[],
+  style: NumberStyle,
+  random: Random,
+): VariableValues {
   const values: VariableValues = new Map();
   const definitions = { x: random.pick(['count', 'small']), y: 'factor', ...story.variables };
   for (const [name, definition] of Object.entries(definitions)) {
     const value = definition.startsWith('=')
       ? evaluateFormula(definition.slice(1), values)
       : sampleDistribution(definition, style, random);
-    values.set(name, value);
+    values.set(name, omittedTerms.includes(name) ? 0 : value);
   }
   return values;
 }

@@ -20,7 +20,11 @@ export interface Story {
   variables: Record<string, string>;
   /** Identities (`final = start + net`) that the formulas in `variables` imply but do not state. */
   identities?: string[];
+  /** Variables that count as 0 when a rendering omits them. Each occurs as `+name` or `-name`. */
+  optionalTerms?: string[];
   words?: WordLists;
+  /** A fact that stays first when the others are shuffled. */
+  introduction?: string;
   /** Sentences without final punctuation. One that would state the answer is omitted. */
   facts: string[];
   /** Whether the facts read correctly in any order. */

@@ -284,11 +284,11 @@ export const EVERYDAY_STORIES: Story[] = [
     weight: 2,
     variables: { length: 'measure', times: '2..22' },
     facts: [
-      '{A.s} (commute|drive to work|walk to school|ride to the gym) is {length} {distances} (each|one) way',
+      '{A.s} (commute|drive to work|walk to school|ride to the gym) is {length} {distances} (each|one) way|{A} (walks|drives|bikes) {length} {distances} to (work|school) and [the same] back',
     ],
     questions: {
       'length*2*times':
-        'how (far|many {distances}) [is that|does {A} travel] (in {times} days, there and back|for {times} round trips)',
+        'how (far|many {distances}) [is that|does {A} travel] (in {times} days, there and back|for {times} round trips|in {times} days)',
       'length*2': 'how (far|long) is the round trip',
     },
   },

@@ -125,7 +125,7 @@ export const GROUP_STORIES: Story[] = [
     },
     facts: [
       '{A} ^(have|buy) {groupCount} {groups} (of {size} {members}|of {members} with {size} in each|of {members}. each {group} ^have {size} {members})',
-      '{A} ^<lose> {lost?} {members}|{lost?} {members} ^are {flaw}',
+      '{A} ^<lose> {lost?} {members}',
       '[<ownsFinally A final member>]',
     ],
     questions: {

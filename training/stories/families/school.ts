@@ -287,11 +287,12 @@ export const SCHOOL_STORIES: Story[] = [
     weight: 2,
     variables: { friends: '2..9', share: 'price', total: '=(friends+1)*share' },
     facts: [
-      '{A} and {friends} (friends|others|coworkers) (^buy lunch|go to a show|share a taxi|order food)',
-      'they (split|share) the ${total} (bill|cost) <evenly>|(each [of them] pays|a ticket costs) ${share}',
+      '{A} and {friends} (friends|others|coworkers) (^buy lunch|go to a show|share a taxi|order food|win a prize|run a stall)',
+      'they (split|share) (the ${total} (bill|cost)|${total}) <evenly>|(each [of them] pays|a ticket costs) ${share}',
     ],
     questions: {
-      share: 'how much does each [person] pay',
+      share:
+        'how much does each [person] (pay|get)|{A} and {friends} friends (split|share) ${total} <evenly>. how much (each|does each get)',
       total: '<howMuch> do they (pay|spend) <total>',
     },
   },

@@ -15,6 +15,10 @@ export const PHRASES: Record<string, string> = {
   fewer: 'fewer|fewer|less',
   find: "what is|what is|what was|what's|find|calculate|work out",
   howMuch: 'how much|how much|how much money|how many dollars',
+  trait:
+    '^are {color}|^are {color}|^are (torn|chipped|faded|bent|signed|rare|favorites|a gift|from last year|wrapped)|^have (spots|stripes|labels)',
+  // unit
+  measureIn: '{#1s}|{#1s}|{#1}|of a {#1}',
   // period
   per: 'a {#1}|per {#1}|each {#1}|every {#1}',
 
@@ -49,5 +53,5 @@ export const PHRASES: Record<string, string> = {
     '{D} (^have|^buy|^find|^sell|^want) {x} {item9s}|{D} is {y} years old|it (is|was) {y} degrees outside|there ^are {x} {item9s} in the {location9}|the {store9} is {y} (miles|blocks|minutes) away|{D} ^have been (there|at it) for {y} (years|days|weeks)|it is {y} minutes (to|past) noon|{D} ^live (on floor|at number|in room) {y}|it is day {y} of the (trip|fair|season)',
   // person, noun
   otherStock:
-    '{#1} [also] ^(have|buy|find|get|lose|sell|see) {x} {item9s} [at the {store}]|{D} ^(have|have|buy|find|lose|own) {x} {#2s}|{D} ^have {x} {#2s} and {y} {item9s}|{#1} ^give {x} {item9s} to {D.him}|each {#2} ^cost ${y}|the {#2s} ^are (kept|stored) in {y} {container9s}|{#1} ^have {y} friends|{D} ^spend ${x} on {expense9}|<aside>',
+    '{#1} [also] ^(have|buy|find|get|lose|sell|see) {x} {item9s} [at the {store}]|{D} ^(have|have|buy|find|lose|own) {x} {#2s}|{D} ^have {x} {#2s} and {y} {item9s}|{#1} ^give {x} {item9s} to {D.him}|each {#2} ^cost ${y}|the {#2s} ^are (kept|stored) in {y} {container9s}|{#1} ^have {y} friends|{y} of the {#2s} <trait>|{D} ^spend ${x} on {expense9}|<aside>',
 };

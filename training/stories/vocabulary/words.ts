@@ -56,7 +56,7 @@ export const WORD_LISTS: WordLists = {
     last week/this week, last month/this month, last year/this year, in March/in April,
     in June/in July, before lunch/after lunch, on the first day/on the second day,
     in the first week/in the second week, in the spring/in the fall, at school/at home,
-    in the first round/in the second round, during the day/at night, on Thursday/on Friday`,
+    in the first round/in the second round, in the first half/in the second half, before the break/after the break, during the day/at night, on Thursday/on Friday`,
   hobby: `baking, gardening, collecting things, reading, shopping, hiking, fishing, cooking, painting,
     playing games, camping, making crafts, exercising, traveling, sorting things, decorating`,
   event: `a party, a picnic, a bake sale, a field trip, a fundraiser, a wedding, a contest, a concert,
