@@ -87,6 +87,7 @@ export function readEntityForRole(
       return { kind: 'percent', value, unit: '%' };
     case 'measure': {
       const measureUnit = unit ?? (role.defaultUnitId ? getUnit(role.defaultUnitId) : null);
+      if (entity.kind === 'money' && role.defaultUnitId) return null;
       if (!measureUnit) return written;
       return createMeasureValue(entity.kind === 'unit' ? '1' : value, measureUnit);
     }

@@ -1,5 +1,6 @@
 import { getUnit, type Unit } from '../../math/units';
 import { isNumberEntity, type Entity } from '../entities/entity';
+import { getOtherScale } from '../intents/definitions/unit';
 
 function listUnits(entity: Entity): Unit[] {
   if (entity.kind === 'unit') return entity.unitIds.map(getUnit);
@@ -10,7 +11,7 @@ function listUnits(entity: Entity): Unit[] {
 function resolveDegrees(unit: Unit, otherUnits: readonly Unit[]): Unit {
   const scale = otherUnits.find(({ category }) => category === 'temperature');
   if (unit.id !== 'degree' || !scale) return unit;
-  return getUnit(scale.id === 'celsius' ? 'fahrenheit' : 'celsius');
+  return getOtherScale(scale);
 }
 
 /** Selects the reading of an ambiguous unit, such as `oz`, that agrees with the other units. */

@@ -54,6 +54,10 @@ const METHODS: Record<string, string> = {
     'Divide by the smallest prime that fits, and repeat with what is left until you reach 1.',
   'divisors divisor_count divisor_sum':
     'Every factor is a product of some of the number’s prime factors, so the calculator finds those and tries each combination.',
+  'larger_check smaller_check':
+    'Subtract one number from the other. The sign of the difference tells which is larger.',
+  number_pair:
+    'Half of the sum lies midway between the two numbers, and each is half of the difference away from it.',
   multiples: 'The multiples of a number are that number times 1, 2, 3 and so on.',
   coprime_check: 'Numbers are coprime when 1 is the only factor that they share.',
   discriminant:

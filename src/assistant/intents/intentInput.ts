@@ -12,9 +12,15 @@ import { AnswerError } from './answerError';
 
 const ATOM_PATTERN = /^(?:[\d.]+|\w+)$/;
 
-/** Returns the value as engine source that is safe inside any expression, without a percent sign. */
+/** Returns value as engine source that is safe inside any expression. */
+export function toOperandSource(value: Rational | string | number): string {
+  const source = value.toString();
+  return ATOM_PATTERN.test(source) ? source : `(${source})`;
+}
+
+/** A percentage has no percent sign. */
 export function getOperandSource({ value }: Quantity): string {
-  return ATOM_PATTERN.test(String(value)) ? String(value) : `(${value})`;
+  return toOperandSource(value);
 }
 
 /** Typed access to the quantities of a candidate, by role. */

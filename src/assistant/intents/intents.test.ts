@@ -15,6 +15,8 @@ const DEPOSIT = '{principal=10,000} at {interest_rate=5%} for {term=10 years}';
 const ANSWERS = [
   ['percent_of', '{rate=15%} of {base=240}', '36'],
   ['percent_ratio', '{part=36} out of {whole=240}', '15%'],
+  ['percent_ratio', '{part=6 hours} of a {whole=day}', '25%'],
+  ['percent_ratio', '{part=$15} of {whole=$60}', '25%'],
   ['percent_whole', '{part=36} is {rate=15%} of what', '240'],
   ['percent_change', 'from {old_value=80} to {new_value=60}', '−25%'],
   ['percent_drop', 'from {old_value=80} to {new_value=60}', '25%'],
@@ -105,6 +107,7 @@ const ANSWERS = [
   ['unit_convert', '{amount=6 foot 2} in {target_unit=cm}', '187.96 cm'],
   ['unit_convert', '{amount=212 degrees} in {target_unit=celsius}', '100 °C'],
   ['unit_convert', '{amount=135 minutes} in {target_unit=hours and minutes}', '2 hours 15 minutes'],
+  ['unit_convert', '{amount=212} in {target_unit=celsius}', '100 °C'],
   ['unit_difference', '{amount=2 feet} less {amount=6 inches}', '1.5 ft'],
   ['date_diff', 'until {end_date=july 4}', '175 days'],
   ['date_diff', 'since {start_date=december 25}', '16 days'],
@@ -123,6 +126,9 @@ const ANSWERS = [
   ['ratio_split', '{total=100} in {ratio_part=3} to {ratio_part=1}', '75 : 25'],
   ['ratio_simplify', '{ratio_part=1920} to {ratio_part=1080}', '16 : 9'],
   ['best_buy', '{size=500 g} for {price=2.80} or {size=1.2 kg} for {price=6}', '5 per kg'],
+  ['best_buy', '{size=4} for {price=5} or {single_price=1.20} each', '1.2 each'],
+  ['larger_check', 'is {value=3/7} more than {other=2/5}', 'Yes'],
+  ['number_pair', 'sum {sum=30} and difference {difference=6}', '18, 12'],
   ['unit_price', '{size=2 lb} for {price=8} per {target_unit=ounce}', '0.25 per oz'],
 ];
 

@@ -10,7 +10,7 @@ const ENTITY_KINDS = {
   money: ['number', 'money', 'expression', 'ans'],
   percent: ['percent', 'number', 'expression', 'ans'],
   /** A number with a unit, or a bare unit, which stands for 1: "a year". */
-  measure: ['number', 'unit', 'expression', 'ans'],
+  measure: ['number', 'money', 'unit', 'expression', 'ans'],
   unit: ['unit', 'number'],
   /** A number is a year. */
   date: ['date', 'number'],

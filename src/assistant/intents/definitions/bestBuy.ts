@@ -1,4 +1,4 @@
-import { toDecimalText, toInputText, toRational, type Rational } from '../../../engine';
+import { Rational, toDecimalText, toInputText, toRational } from '../../../engine';
 import { compareUnitPrices, type PricedItem } from '../../../math/best-buy/compareUnitPrices';
 import { convertUnit, getUnit, type Unit } from '../../../math/units';
 import { MAX_BEST_BUY_ITEM_COUNT } from '../../../tool-catalog/tools/bestBuy';
@@ -14,7 +14,11 @@ const SIZE = defineRole('size', 'Size', 'measure', { prompt: 'What is the size o
 const UNIT_PRICE_DECIMAL_PLACES = 4;
 
 function getItemCount(input: IntentInput): number {
-  return Math.max(2, input.list('price').length, input.list('size').length);
+  return Math.max(
+    2 - input.list('single_price').length,
+    input.list('price').length,
+    input.list('size').length,
+  );
 }
 
 /** The nth price belongs to the nth size. A size without a unit shares the unit of another. */
@@ -22,12 +26,16 @@ function listItems(input: IntentInput): PricedItem[] {
   const prices = input.listNumbers('price');
   const sizes = input.list('size');
   const sharedUnitId = sizes.find(({ unitId }) => unitId !== undefined)?.unitId;
-  return sizes.map((size, index) => {
+  const sizedItems = sizes.map((size, index) => {
     const quantity = input.toNumber(size);
     if (quantity.sign() <= 0) throw new AnswerError('A size must be above 0');
     const unitId = size.unitId ?? sharedUnitId;
     return { price: prices[index], quantity, unit: unitId === undefined ? null : getUnit(unitId) };
   });
+  const singleItems = input
+    .listNumbers('single_price')
+    .map((price) => ({ price, quantity: Rational.ONE, unit: sizedItems.at(0)?.unit ?? null }));
+  return [...sizedItems, ...singleItems];
 }
 
 function createUnitPrice(price: Rational, unit: Unit | null, decimalPlaces: number): AnswerValue {
@@ -86,7 +94,10 @@ export const BEST_BUY_INTENTS: Intent[] = [
   {
     id: 'best_buy',
     title: 'Best buy',
-    roles: [PRICE, SIZE].map((role) => ({ ...role, isRepeatable: true, minCount: getItemCount })),
+    roles: [
+      ...[PRICE, SIZE].map((role) => ({ ...role, isRepeatable: true, minCount: getItemCount })),
+      defineRole('single_price', 'Price of one', 'money', { isRepeatable: true, minCount: 0 }),
+    ],
     calculate: calculateBestBuy,
   },
   {

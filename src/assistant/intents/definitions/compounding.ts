@@ -1,7 +1,7 @@
 import { Rational } from '../../../engine';
-import type { IntentInput } from '../intentInput';
+import { toOperandSource, type IntentInput } from '../intentInput';
 import { defineRole } from '../role';
-import { getYears, toOperandSource } from './financeTerms';
+import { getYears } from './financeTerms';
 
 /** Interest compounds with each deposit, or monthly when there are none. */
 export const COMPOUNDING = defineRole('compounding', 'Compounding', 'frequency', {

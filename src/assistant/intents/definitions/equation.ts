@@ -175,6 +175,17 @@ export const EQUATION_INTENTS: Intent[] = [
   },
   { id: 'vertex', title: 'Vertex of a parabola', roles: [FUNCTION], calculate: calculateVertex },
   {
+    id: 'number_pair',
+    title: 'Two numbers',
+    roles: [defineRole('sum', 'Sum', 'number'), defineRole('difference', 'Difference', 'number')],
+    calculate: (input) => ({
+      caption: 'The numbers',
+      results: ['({sum}+{difference})/2', '({sum}-{difference})/2'].map((template) =>
+        createNumber(input.evaluate(input.fillTemplate(template))),
+      ),
+    }),
+  },
+  {
     id: 'evaluate_function',
     title: 'Value of an expression',
     roles: [{ ...EQUATIONS, label: 'Given' }, makeOptional(defineRole('input', 'Input', 'number'))],

@@ -30,8 +30,3 @@ export function getYears(input: IntentInput, role = 'term'): Rational {
     return years.add(input.toNumber(quantity).multiply(yearsPerUnit));
   }, Rational.ZERO);
 }
-
-/** Returns engine source that is safe as an operand. */
-export function toOperandSource(value: Rational): string {
-  return value.isInteger() && value.sign() >= 0 ? value.toString() : `(${value.toString()})`;
-}

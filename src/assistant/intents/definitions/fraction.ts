@@ -2,7 +2,13 @@ import { calculateGcd, Rational, serializeValue, toDecimalText } from '../../../
 import { toMixedNumber } from '../../../math/fractions/mixedNumber';
 import type { ToolLink } from '../../../tool-catalog';
 import type { AnswerValue } from '../../answer/answer';
-import { createInteger, createMoney, createNumber, createText } from '../answerValues';
+import {
+  createInteger,
+  createMoney,
+  createNumber,
+  createText,
+  createYesOrNo,
+} from '../answerValues';
 import type { Intent } from '../intent';
 import type { IntentInput } from '../intentInput';
 import { defineRole, makeOptional, requireUnless } from '../role';
@@ -57,7 +63,25 @@ function defineConversion(
   };
 }
 
+function defineComparison(id: string, adjective: string, expectedSign: 1 | -1): Intent {
+  return {
+    id,
+    title: `Is it ${adjective.toLowerCase()}?`,
+    roles: [
+      defineRole('value', 'Number', 'number'),
+      defineRole('other', 'Compared with', 'number'),
+    ],
+    calculate: (input) => {
+      const difference = input.getNumber('value').subtract(input.getNumber('other'));
+      const details = [{ label: 'Difference', value: createNumber(difference.abs()) }];
+      return { ...createYesOrNo(adjective, difference.sign() === expectedSign), details };
+    },
+  };
+}
+
 export const FRACTION_INTENTS: Intent[] = [
+  defineComparison('larger_check', 'Larger', 1),
+  defineComparison('smaller_check', 'Smaller', -1),
   defineConversion('fraction_simplify', 'Simplest fraction', 'Fraction', createFraction),
   defineConversion('fraction_to_mixed', 'Mixed number', 'Mixed number', createMixedNumber),
   defineConversion('fraction_to_decimal', 'Fraction as a decimal', 'Decimal', createNumber),

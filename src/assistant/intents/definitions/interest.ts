@@ -4,10 +4,10 @@ import { getUnit } from '../../../math/units';
 import { AnswerError } from '../answerError';
 import { createMeasure, createMoney, createPercent } from '../answerValues';
 import type { Calculation, Intent } from '../intent';
-import type { IntentInput } from '../intentInput';
+import { toOperandSource, type IntentInput } from '../intentInput';
 import { defineRole, type Role } from '../role';
 import { COMPOUNDING, getGrowthSource } from './compounding';
-import { getYears, INTEREST_RATE, TERM, toOperandSource } from './financeTerms';
+import { getYears, INTEREST_RATE, TERM } from './financeTerms';
 
 const SIMPLE_INTEREST_ROLES = [defineRole('principal', 'Principal', 'money'), INTEREST_RATE, TERM];
 

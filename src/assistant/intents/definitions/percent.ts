@@ -1,4 +1,4 @@
-import type { Rational } from '../../../engine';
+import { toInputText, toRational, type Rational } from '../../../engine';
 import {
   applyPercentChange,
   calculatePercentage,
@@ -7,17 +7,19 @@ import {
   calculateWhole,
   reversePercentChange,
 } from '../../../math/finance';
+import { convertUnit } from '../../../math/units';
 import type { ToolLink } from '../../../tool-catalog';
 import type { NumericAnswerValue } from '../../answer/answer';
 import { createMoney, createNumber, createPercent } from '../answerValues';
 import type { Calculation, Intent } from '../intent';
-import type { IntentInput } from '../intentInput';
+import { toOperandSource, type IntentInput } from '../intentInput';
 import { defineRole } from '../role';
 
 const RATE = defineRole('rate', 'Percentage', 'percent');
 const BASE = defineRole('base', 'Amount', 'number');
 const PART = defineRole('part', 'Part', 'number');
-const WHOLE = defineRole('whole', 'Whole', 'number');
+/** The whole may be a bare unit, as in "6 hours of a day". */
+const WHOLE = defineRole('whole', 'Whole', 'measure');
 const OLD_VALUE = defineRole('old_value', 'Old value', 'number');
 const NEW_VALUE = defineRole('new_value', 'New value', 'number');
 
@@ -29,6 +31,14 @@ function createAmount(input: IntentInput, role: string, value: Rational): Numeri
 function createPercentOfLink(input: IntentInput): ToolLink {
   const inputs = { percent: input.getFieldText('rate'), whole: input.getFieldText('base') };
   return { toolId: 'percentages', inputs: { mode: 'percent-of', ...inputs } };
+}
+
+/** Returns the whole in the unit of the part, where both have a unit. */
+function getWhole(input: IntentInput): Rational {
+  const whole = input.getNumber('whole');
+  const [wholeUnit, partUnit] = [input.getUnit('whole'), input.getUnit('part')];
+  const converted = wholeUnit && partUnit && convertUnit(whole, wholeUnit, partUnit);
+  return converted?.ok ? toRational(converted.value) : whole;
 }
 
 function calculateChange(input: IntentInput, isDecreasePositive: boolean): Calculation {
@@ -108,10 +118,10 @@ export const PERCENT_INTENTS: Intent[] = [
     id: 'percent_ratio',
     title: 'Part as a percentage',
     roles: [PART, WHOLE],
-    getExpression: (input) => input.fillTemplate('{part}/{whole}*100'),
+    getExpression: (input) => input.fillTemplate(`{part}/${toOperandSource(getWhole(input))}*100`),
     calculate: (input) => {
-      const percentage = calculatePercentage(input.getNumber('part'), input.getNumber('whole'));
-      const inputs = { part: input.getFieldText('part'), whole: input.getFieldText('whole') };
+      const percentage = calculatePercentage(input.getNumber('part'), getWhole(input));
+      const inputs = { part: input.getFieldText('part'), whole: toInputText(getWhole(input), '.') };
       return {
         caption: 'Percentage',
         results: [createPercent(percentage)],

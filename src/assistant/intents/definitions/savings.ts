@@ -10,7 +10,7 @@ import type { ToolLink } from '../../../tool-catalog';
 import { AnswerError } from '../answerError';
 import { createMeasure, createMoney } from '../answerValues';
 import type { Calculation, Intent } from '../intent';
-import type { IntentInput } from '../intentInput';
+import { toOperandSource, type IntentInput } from '../intentInput';
 import { defineRole, makeOptional, requireUnless } from '../role';
 import {
   COMPOUNDING,
@@ -18,7 +18,7 @@ import {
   getPeriodRateSource,
   getPeriodsPerYear,
 } from './compounding';
-import { getYears, INTEREST_RATE, RESULT_UNIT, TERM, toOperandSource } from './financeTerms';
+import { getYears, INTEREST_RATE, RESULT_UNIT, TERM } from './financeTerms';
 
 const MONTHLY = { kind: 'frequency', value: '12' };
 

@@ -13,10 +13,22 @@ import { AnswerError } from '../answerError';
 import { createMeasure, getUnitText } from '../answerValues';
 import type { Calculation, Intent } from '../intent';
 import type { IntentInput } from '../intentInput';
-import { defineRole } from '../role';
+import { defineRole, type DefaultValue } from '../role';
 
 function hasAmountUnit(input: IntentInput): boolean {
   return input.list('amount').some(({ unitId }) => unitId !== undefined);
+}
+
+/** A bare number that is asked for in Celsius is in Fahrenheit, and the reverse. */
+function getOtherTemperatureScale(input: IntentInput): DefaultValue | null {
+  const targetUnit = input.getUnit('target_unit');
+  if (hasAmountUnit(input) || targetUnit?.category !== 'temperature') return null;
+  const { id, pluralName } = getOtherScale(targetUnit);
+  return { kind: 'unit', value: pluralName, unitId: id };
+}
+
+export function getOtherScale(scale: Unit): Unit {
+  return getUnit(scale.id === 'celsius' ? 'fahrenheit' : 'celsius');
 }
 
 const AMOUNTS = defineRole('amount', 'Amount', 'measure', {
@@ -27,6 +39,7 @@ const SOURCE_UNIT = defineRole('source_unit', 'From', 'unit', {
   prompt: 'Convert from which unit?',
   isRepeatable: true,
   minCount: (input) => (hasAmountUnit(input) ? 0 : 1),
+  getDefault: getOtherTemperatureScale,
 });
 const TARGET_UNITS = defineRole('target_unit', 'To', 'unit', {
   prompt: 'Convert to which unit?',
