@@ -11,6 +11,7 @@ export interface DateParts {
 export const MIN_YEAR = 1;
 export const MAX_YEAR = 9999;
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 
 export const WEEKDAY_NAMES = [
   'Sunday',

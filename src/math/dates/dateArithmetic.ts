@@ -4,12 +4,12 @@ import {
   fromEpochDay,
   getDateParts,
   getWeekdayIndex,
+  MONTHS_PER_YEAR,
   toEpochDay,
   type CalendarDate,
 } from './calendarDate';
 
 const WEEKDAYS_PER_WEEK = 5;
-const MONTHS_PER_YEAR = 12;
 
 /** "weekdays" are Monday to Friday. */
 export type DateUnit = 'days' | 'weekdays' | 'weeks' | 'months' | 'years';

@@ -1,10 +1,10 @@
+export { MONTHS_PER_YEAR } from '../dates/calendarDate';
 export {
   calculateAffordablePrincipal,
   calculateLoanSchedule,
   calculateMonthlyPayment,
   calculatePayoffSchedule,
   MAX_LOAN_YEARS,
-  MONTHS_PER_YEAR,
   type LoanSchedule,
   type LoanYear,
 } from './loan';

@@ -1,4 +1,5 @@
 import { Rational } from '../../engine';
+import { MONTHS_PER_YEAR } from '../dates/calendarDate';
 import {
   calculateGrowthFactors,
   getPeriodRate,
@@ -8,7 +9,6 @@ import {
 } from './compounding';
 import { fromCents, toCents } from './money';
 
-export const MONTHS_PER_YEAR = 12;
 export const MAX_LOAN_YEARS = 50;
 
 const MAX_MONTH_COUNT = MAX_LOAN_YEARS * MONTHS_PER_YEAR;

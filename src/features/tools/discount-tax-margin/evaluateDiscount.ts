@@ -1,7 +1,7 @@
-import { formatMoney, Rational, serializeValue, type FormatOptions } from '../../../engine';
+import { formatMoney, serializeValue, type FormatOptions } from '../../../engine';
 import { applyDiscount, reverseDiscount } from '../../../math/finance';
 import type { FormReader } from '../form/FormReader';
-import { createPercentRule, makeOptional, type NumberRule } from '../form/numberRules';
+import { createPartialPercentRule, createPercentRule, makeOptional } from '../form/numberRules';
 import { formatInput } from '../form/wording';
 import {
   PRICE_RULE,
@@ -11,13 +11,7 @@ import {
 } from './pricingEvaluation';
 
 const DISCOUNT_RULE = createPercentRule('discount', 0, 100);
-const REVERSE_DISCOUNT_RULE: NumberRule = {
-  ...DISCOUNT_RULE,
-  validate: (value) =>
-    value.sign() >= 0 && value.compare(Rational.HUNDRED) < 0
-      ? null
-      : 'Enter a discount of 0 or more and below 100%.',
-};
+const REVERSE_DISCOUNT_RULE = createPartialPercentRule('discount');
 
 export function evaluateDiscount(
   inputs: PricingInputs,

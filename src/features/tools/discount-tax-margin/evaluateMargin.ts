@@ -1,25 +1,18 @@
-import { formatMoney, Rational, serializeValue, type FormatOptions } from '../../../engine';
+import { formatMoney, serializeValue, type FormatOptions, type Rational } from '../../../engine';
 import {
   calculateMargin,
   calculatePriceForMargin,
   calculatePriceForMarkup,
 } from '../../../math/finance';
 import type { FormReader } from '../form/FormReader';
-import { createAmountRule, createPercentRule, type NumberRule } from '../form/numberRules';
+import { createAmountRule, createPartialPercentRule, createPercentRule } from '../form/numberRules';
 import type { DetailRow } from '../form/toolEvaluation';
 import { formatInput, formatPercentEquality, formatPercentResult } from '../form/wording';
 import type { PricingEvaluation, PricingInputs } from './pricingEvaluation';
 
 const SELLING_PRICE_RULE = createAmountRule('selling price', { isPositive: true });
 const MARKUP_RULE = createPercentRule('markup', 0, 9999);
-const MARGIN_RULE: NumberRule = {
-  noun: 'margin',
-  isPercent: true,
-  validate: (value) =>
-    value.sign() >= 0 && value.compare(Rational.HUNDRED) < 0
-      ? null
-      : 'Enter a margin of 0 or more and below 100%.',
-};
+const MARGIN_RULE = createPartialPercentRule('margin');
 
 interface Pricing {
   cost: Rational;

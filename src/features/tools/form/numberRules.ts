@@ -47,6 +47,16 @@ export function createPercentRule(noun: string, min: number, max: number): Numbe
   };
 }
 
+/** For a share of a price that is divided out again, which 100% makes impossible. */
+export function createPartialPercentRule(noun: string): NumberRule {
+  const message = `Enter a ${noun} of 0 or more and below 100%.`;
+  return {
+    ...createPercentRule(noun, 0, 100),
+    validate: (value) =>
+      value.sign() >= 0 && value.compare(Rational.HUNDRED) < 0 ? null : message,
+  };
+}
+
 /** Returns rule with an empty field read as 0. */
 export function makeOptional(rule: NumberRule): NumberRule {
   return { ...rule, emptyValue: Rational.ZERO };

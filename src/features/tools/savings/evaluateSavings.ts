@@ -46,6 +46,9 @@ const TIME_RULE: NumberRule = {
       : `Enter a time above 0 and up to ${MAX_SAVINGS_YEARS} years.`,
 };
 
+/** Compounding guarantees the cents of a balance up to here. */
+const MAX_BALANCE = Rational.of(10n ** 24n);
+
 /** Limits the yearly growth factor to 1E±100, within the range of a Rational. */
 const MAX_GROWTH_EXPONENT = 100;
 
@@ -101,6 +104,15 @@ function evaluatePlan(inputs: Inputs, form: FormReader, options: FormatOptions):
 
   const { plan, goal } = reading;
   const { futureValue, contributions, interest } = calculateSavings(plan);
+  if (futureValue.compare(MAX_BALANCE) > 0) {
+    form.addError(
+      'years',
+      'time',
+      'The balance passes 1E24. Enter a shorter time or a lower rate.',
+    );
+    return form.createIncomplete('Future balance', 'how it grows');
+  }
+
   const answer = goal ? plan.depositPerPeriod : futureValue;
   const time = formatYears(plan.years, options);
   const rate = `${formatInput(plan.annualRatePercent, options)}%`;
