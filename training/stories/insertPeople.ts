@@ -23,31 +23,53 @@ const I = { subject: 'I', object: 'me', possessive: 'my' };
 const WE = { subject: 'we', object: 'us', possessive: 'our' };
 const YOU = { subject: 'you', object: 'you', possessive: 'your' };
 
+/** Also matches a preceding word that makes the person no subject of their own: "than {B}". */
+const PERSON_PATTERN = /(than |as |to |of |that )?\{([A-F])(?:\.(him|his|s))?\}/g;
 const SPEAKER_PROBABILITY = 0.25;
 const PRONOUN_PROBABILITY = 0.55;
 
-/** Replaces {A} to {F}. A pronoun appears only where it has exactly one possible antecedent. */
+/** Replaces {A} to {F}. A pronoun appears only where a reader can tell whom it stands for. */
 export function insertPeople(text: string, random: Random): string {
   const people = new Map<string, Person>();
   const hasOnePerson = !/\{[B-F]/.test(text);
-  return text.replace(/\{([A-F])(?:\.(him|his|s))?\}/g, (_, key: string, form?: string) => {
-    const isIntroduced = people.has(key);
-    const person =
-      people.get(key) ?? createDistinctPerson(key, hasOnePerson, [...people.values()], random);
-    people.set(key, person);
-    const { name, pronouns } = person;
-    const isUnambiguous = [...people.values()].every(
-      (other) => other === person || other.pronouns !== pronouns,
-    );
-    const prefersPronoun =
-      form === 'his' || (isUnambiguous && random.nextBoolean(PRONOUN_PROBABILITY));
-    if (name !== null && !(isIntroduced && prefersPronoun)) {
-      const mention = !isIntroduced && random.nextBoolean(0.6) ? name.replace(/^the /, 'a ') : name;
-      return form === 's' || form === 'his' ? `${mention}'s` : mention;
-    }
-    if (form === undefined) return pronouns.subject;
-    return form === 'him' ? pronouns.object : pronouns.possessive;
-  });
+  let lastSubject: Person | undefined;
+
+  return text.replace(
+    PERSON_PATTERN,
+    (_, comparison = '', key: string, form: string | undefined, offset: number) => {
+      const isInList =
+        /^\{.\} (and|than) \{/.test(text.slice(offset)) || text.slice(0, offset).endsWith('} and ');
+      const isIntroduced = people.has(key);
+      const person =
+        people.get(key) ?? createDistinctPerson(key, hasOnePerson, [...people.values()], random);
+      people.set(key, person);
+      const isClear =
+        (person === lastSubject && comparison === '' && !isInList) ||
+        hasUniqueGender(person, [...people.values()]);
+      if (form === undefined && comparison === '') lastSubject = isInList ? undefined : person;
+
+      const prefersPronoun = form === 'his' || (isClear && random.nextBoolean(PRONOUN_PROBABILITY));
+      if (person.name === null || (isIntroduced && prefersPronoun))
+        return comparison + getPronoun(person, form);
+      const name =
+        !isIntroduced && random.nextBoolean(0.6) ? person.name.replace(/^the /, 'a ') : person.name;
+      return comparison + (form === 's' || form === 'his' ? `${name}'s` : name);
+    },
+  );
+}
+
+function getPronoun({ pronouns }: Person, form: string | undefined): string {
+  if (form === undefined) return pronouns.subject;
+  return form === 'him' ? pronouns.object : pronouns.possessive;
+}
+
+/** An invented name or an occupation gives no gender away. */
+function hasUniqueGender(person: Person, people: Person[]): boolean {
+  const isGenderKnown = ({ name }: Person): boolean =>
+    name === null || FEMALE_NAMES.includes(name) || MALE_NAMES.includes(name);
+  return people.every(
+    (other) => isGenderKnown(other) && (other === person || other.pronouns !== person.pronouns),
+  );
 }
 
 function createDistinctPerson(

@@ -19,7 +19,7 @@ export const COMBINE_STORIES: Story[] = [
       'first-second':
         'how many more {works} ^do {A} {act} than {B}|how many <fewer> {works} ^do {B} {act} than {A}|how many more [{works}] (must|should) {B} {act} to (match|catch up with|tie) {A.him}',
       'second-first':
-        'how many more {works} ^do {B} {act} than {A}|how many <fewer> {works} ^do {A} {act} than {B}|<find> the difference [between them]',
+        'how many more {works} ^do {B} {act} than {A}|how many <fewer> {works} ^do {A} {act} than {B}',
       first: 'how many {works} ^do {A} {act}',
       second: 'how many [{works}] ^do {B} {act}',
     },

@@ -1,7 +1,7 @@
 import type { Story } from '../story';
 
 const GROUP_SIZE =
-  '(each|every|one|a) {group} (^have|^hold|^contain|can hold|^fit|^take|^come with) {size} {members}|there ^are {size} {members} (in|on|per) (each|every|a) {group}|{size} {members} (fit|go) in (each|a|one) {group}|{members} come in {groups} of {size}|{A} ^put {size} {members} (in|on) each {group}';
+  '(each|every|one|a) {group} (^have|^hold|^contain|can hold|^fit|^take|^come with) {size} {members}|there ^are {size} {members} (in|on|per) (each|every|a) {group}|{size} {members} (fit|go) in (each|a|one) {group}|{members} come in {groups} of {size}|{members} are packed {size} to a {group}|{A} ^put {size} {members} (in|on) each {group}';
 
 export const GROUP_STORIES: Story[] = [
   {
@@ -195,7 +195,7 @@ export const GROUP_STORIES: Story[] = [
   },
   {
     id: 'mixed-groups',
-    weight: 2,
+    weight: 4,
     variables: { groupCount: 'small', first: 'small', second: 'small' },
     facts: [
       '({A} ^(have|make|pack)|there ^are) {groupCount} {containers}',
@@ -204,6 +204,8 @@ export const GROUP_STORIES: Story[] = [
     questions: {
       'groupCount*(first+second)':
         'how many (items|things|{items} and {item2s}) ^are there [<total>]',
+      'groupCount*(first-second)':
+        'how many more {items} than {item2s} ^are there [<total>|in the {containers}]',
       'groupCount*first': 'how many {items} (^are there|^do {A} need) [<total>]',
       'groupCount*second': 'how many {item2s} (^are there|^do {A} need) [<total>]',
     },

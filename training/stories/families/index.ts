@@ -15,6 +15,8 @@ import { SCHOOL_STORIES } from './school';
 import { SHOPPING_STORIES } from './shopping';
 import { SUM_STORIES } from './sums';
 
+import { TWO_STEP_STORIES } from './twoSteps';
+
 export const STORIES: Story[] = [
   ...CHANGE_STORIES,
   ...COMBINE_STORIES,
@@ -31,4 +33,5 @@ export const STORIES: Story[] = [
   ...SCHOOL_STORIES,
   ...SHOPPING_STORIES,
   ...SUM_STORIES,
+  ...TWO_STEP_STORIES,
 ];

@@ -1,6 +1,6 @@
 /** A word or phrase of a template, and a template for other ways to say it. */
 export const PARAPHRASES: Record<string, string> = {
-  'how many': 'what number of|how many total|exactly how many|how many',
+  'how many': 'exactly how many|about how many|how many',
   'how much money': 'what amount|how much cash|what amount of money',
   'there ^are': 'we ^count|you can (see|find)|someone ^count',
   'there are': 'there are (currently|already)|we (have|see)',
