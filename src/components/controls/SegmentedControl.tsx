@@ -34,11 +34,11 @@ export function SegmentedControl<Value>({
   ...props
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
-  const { isLargeText, isCompact } = useLayout();
+  const { isLargeText, screenMargin } = useLayout();
   if (isLargeText && !isAlwaysSegmented) return <OptionPicker {...props} />;
 
   const { label, options, value, onChange, style } = props;
-  const paddingHorizontal = options.length > 2 || isCompact ? spacing.sm : spacing.lg;
+  const paddingHorizontal = options.length > 2 ? spacing.sm : screenMargin;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.container, style]}>
       <View style={styles.track} />

@@ -52,7 +52,12 @@ export function AskLayout({
 
   return (
     <View style={[styles.screen, isLandscape && styles.landscapeScreen]}>
-      <View style={[{ paddingTop: insets.top + spacing.xs }, isLandscape && styles.fill]}>
+      <View
+        style={[
+          { paddingTop: insets.top + spacing.xs },
+          isLandscape && [styles.fill, { paddingBottom: insets.bottom }],
+        ]}
+      >
         <Header />
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { describeCandidate } from '../../../assistant/answer/describeCandidate';
+import { getIntent } from '../../../assistant/intents/registry';
 import { type Candidate, LOW_CONFIDENCE_THRESHOLD } from '../../../assistant/interpretation';
 import { SelectionIndicator, Text } from '../../../components/controls';
 import { ExpressionText } from '../../../components/numbers/ExpressionText';
@@ -75,7 +76,7 @@ function AlternativeRow({ candidate, isSelected, onPress }: AlternativeRowProps)
       {isSelected && <View style={styles.ring} />}
       <SelectionIndicator isSelected={isSelected} />
       <View style={styles.description}>
-        {candidate.expression ? (
+        {getIntent(candidate.intent).usesExpression && candidate.expression ? (
           <ExpressionText source={candidate.expression} variant="value" />
         ) : (
           <Text variant="headline">{title}</Text>

@@ -18,7 +18,7 @@ import { useQuestionFontSize } from './QuestionText';
 const EXAMPLES = [
   { icon: TOOL_ICONS['tip-split'], question: 'Split 86 between 4 with an 18% tip' },
   { icon: TOOL_ICONS['unit-converter'], question: 'How many miles is 42 km?' },
-  { icon: TOOL_ICONS.loan, question: '200000 at 6% over 30 years' },
+  { icon: TOOL_ICONS.loan, question: '200k at 6% over 30 years' },
   { icon: BookOpen, question: 'Explain standard deviation' },
 ];
 
