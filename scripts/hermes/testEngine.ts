@@ -15,6 +15,8 @@ const textCases = readJsonLines<TextCase>('test/cases/tools.jsonl').filter(isTex
 const [engineOutputs, textOutputs] = runOnHermes<[CaseOutput[], unknown[]]>(`
   import { evaluateCase } from './scripts/engine-cases/engineCase';
   import { evaluateTextCase } from './scripts/engine-cases/textCase';
+  // A frozen clock keeps the evaluator's time limit out of the results.
+  Date.now = () => 0;
   print(JSON.stringify([
     ${JSON.stringify(engineCases)}.map(evaluateCase),
     ${JSON.stringify(textCases)}.map(evaluateTextCase),

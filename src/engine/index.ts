@@ -10,7 +10,7 @@ export {
 } from './evaluation/evaluate';
 export type { EvaluationContext, EvaluationResult, Step, StepOperation } from './evaluation/types';
 export { formatExpression, getDisplayTokens } from './format/displayTokens';
-export type { DisplayToken, DisplayTokenKind } from './format/displayTokens';
+export type { DisplayToken } from './format/displayTokens';
 export { formatStep, getStepSource } from './format/formatStep';
 export {
   formatInteger,
@@ -26,9 +26,8 @@ export type { FormattedValue } from './format/formatValue';
 export { DEFAULT_FORMAT_OPTIONS } from './format/notation';
 export type { DecimalSeparator, FormatOptions, Notation } from './format/notation';
 export { FUNCTION_DEFINITIONS } from './functions/registry';
-export type { InputError, InputErrorCode } from './input/inputError';
+export type { InputError } from './input/inputError';
 export { normalizeInput } from './input/normalizeInput';
-export type { InputOptions } from './input/normalizeInput';
 export { parseNumberInput } from './input/parseNumberInput';
 export { parseNumberList } from './input/parseNumberList';
 export { MAX_EXPRESSION_LENGTH, MAX_LIST_LENGTH, MAX_NESTING_DEPTH } from './limits';
@@ -49,4 +48,4 @@ export type { BinaryOperation, ExpressionNode } from './syntax/ast';
 export { isReservedName, isValidVariableName } from './syntax/names';
 export { parseExpression } from './syntax/parser';
 export { tokenizeExpression } from './syntax/tokenizer';
-export type { Token, TokenKind } from './syntax/tokenizer';
+export type { Token } from './syntax/tokenizer';

@@ -18,6 +18,8 @@ import {
   toNumber,
 } from '.';
 
+// A frozen clock keeps the evaluator's time limit out of the results.
+jest.useFakeTimers();
 fc.configureGlobal({ seed: 20270110, numRuns: 500 });
 
 const context = fc.record({ angleUnit: fc.constantFrom('deg', 'rad') });

@@ -18,7 +18,7 @@ import type { EvaluationContext } from './types';
 
 type FloatFunction = (x: number) => number;
 
-export type CompileResult = { ok: true; evaluate: FloatFunction } | Failure;
+type CompileResult = { ok: true; evaluate: FloatFunction } | Failure;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

@@ -94,6 +94,10 @@ describe('steps', () => {
 });
 
 describe('evaluateLive', () => {
+  // A frozen clock keeps the evaluator's time limit out of the results.
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   it('returns precision_limit when 64 digits cannot decide the result', () => {
     const { error } = evaluateLive(NEEDS_FINAL_PASS, CONTEXT, DEFAULT_FORMAT_OPTIONS);
 

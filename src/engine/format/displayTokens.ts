@@ -4,7 +4,7 @@ import { tokenizeExpression, type SyntaxOptions, type Token } from '../syntax/to
 import { formatValue, groupDigits, MINUS_SIGN } from './formatValue';
 import type { FormatOptions } from './notation';
 
-export type DisplayTokenKind =
+type DisplayTokenKind =
   | 'number'
   | 'operator'
   | 'function'

@@ -20,13 +20,13 @@ import {
   type Layout,
 } from './notation';
 
-export interface FormattedFraction {
+interface FormattedFraction {
   isNegative: boolean;
   numerator: string;
   denominator: string;
 }
 
-export interface FormattedExactForm {
+interface FormattedExactForm {
   isNegative: boolean;
   /** The integer before π or the radical; empty when it is 1. */
   numerator: string;

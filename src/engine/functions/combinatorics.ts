@@ -1,10 +1,9 @@
 import { EngineException } from '../errors';
-import { MAX_FACTORIAL_ARGUMENT } from '../limits';
+import { MAX_DECIMAL_EXPONENT, MAX_FACTORIAL_ARGUMENT } from '../limits';
 import {
   checkMagnitude,
   compareValues,
   decideSign,
-  divideValues,
   limitExactSize,
   multiplyValues,
 } from '../numbers/arithmetic';
@@ -23,27 +22,53 @@ function requireNaturalNumber(value: Value, pass: Pass): bigint {
   return requireInteger(value, pass);
 }
 
-/** Returns the product of the integers from `first` to `last`, inclusive. */
-function multiplyRange(first: bigint, last: bigint): bigint {
-  let product = 1n;
-  for (let factor = first; factor <= last; factor += 1n) product *= factor;
-  return product;
+/** Returns the k integers n, n - 1, …, n - k + 1. */
+function listFallingFactors(n: bigint, k: bigint): bigint[] {
+  if (k > MAX_FACTOR_COUNT) throw new EngineException('too_large');
+  // Both nPr and nCr are at least (n / k)^k.
+  const minLog10 = Number(k) * (estimateLog2(n) - estimateLog2(k)) * Math.log10(2);
+  if (minLog10 > MAX_DECIMAL_EXPONENT) throw new EngineException('too_large');
+  return Array.from({ length: Number(k) }, (_, index) => n - BigInt(index));
 }
 
-/** Returns n (n-1) … (n-k+1), divided by k! when the selection is unordered. */
-function countSelections(n: bigint, k: bigint, isOrdered: boolean, pass: Pass): Value {
-  if (k > MAX_FACTOR_COUNT) throw new EngineException('too_large');
-  const batchSize = BigInt(Math.ceil(BATCH_BIT_COUNT / (estimateLog2(n) + 1)));
-  let count: Value = ONE;
-  for (let start = 0n; start < k; start += batchSize) {
-    const end = start + batchSize < k ? start + batchSize : k;
-    count = multiplyValues(count, createInteger(multiplyRange(n - end + 1n, n - start)), pass);
-    if (!isOrdered)
-      count = divideValues(count, createInteger(multiplyRange(start + 1n, end)), pass);
-    checkMagnitude(count);
+/** Returns the exponent of `prime` in k!, by Legendre's formula. */
+function countPrimeInFactorial(prime: number, k: number): number {
+  return k < prime
+    ? 0
+    : Math.floor(k / prime) + countPrimeInFactorial(prime, Math.floor(k / prime));
+}
+
+/** Divides k! out of the k falling factors of `n`, in place, which avoids dividing their product. */
+function cancelFactorial(factors: bigint[], n: bigint, pass: Pass): void {
+  const k = factors.length;
+  const isComposite = new Uint8Array(k + 1);
+  for (let prime = 2; prime <= k; prime += 1) {
+    if (isComposite[prime]) continue;
+    for (let multiple = prime * prime; multiple <= k; multiple += prime) isComposite[multiple] = 1;
+
+    const divisor = BigInt(prime);
+    let remainingCount = countPrimeInFactorial(prime, k);
+    for (let index = Number(n % divisor); remainingCount > 0; index += prime) {
+      checkDeadline(pass);
+      while (remainingCount > 0 && factors[index] % divisor === 0n) {
+        factors[index] /= divisor;
+        remainingCount -= 1;
+      }
+    }
+  }
+}
+
+/** `maxFactor` is at least each of `factors`. */
+function multiplyFactors(factors: bigint[], maxFactor: bigint, pass: Pass): Value {
+  const batchSize = Math.ceil(BATCH_BIT_COUNT / (estimateLog2(maxFactor) + 1));
+  let product: Value = ONE;
+  for (let start = 0; start < factors.length; start += batchSize) {
+    const batch = factors.slice(start, start + batchSize).reduce((left, right) => left * right);
+    product = multiplyValues(product, createInteger(batch), pass);
+    checkMagnitude(product);
     checkDeadline(pass);
   }
-  return count;
+  return product;
 }
 
 export function calculateFactorial(value: Value, pass: Pass): Value {
@@ -51,19 +76,22 @@ export function calculateFactorial(value: Value, pass: Pass): Value {
     throw new EngineException('too_large');
   }
   const n = requireNaturalNumber(value, pass);
-  return countSelections(n, n, true, pass);
+  return multiplyFactors(listFallingFactors(n, n), n, pass);
 }
 
 export function countPermutations(itemCount: Value, selectedCount: Value, pass: Pass): Value {
   const n = requireNaturalNumber(itemCount, pass);
   const k = requireNaturalNumber(selectedCount, pass);
-  return k > n ? ZERO : countSelections(n, k, true, pass);
+  return k > n ? ZERO : multiplyFactors(listFallingFactors(n, k), n, pass);
 }
 
 export function countCombinations(itemCount: Value, selectedCount: Value, pass: Pass): Value {
   const n = requireNaturalNumber(itemCount, pass);
   const k = requireNaturalNumber(selectedCount, pass);
-  return k > n ? ZERO : countSelections(n, k < n - k ? k : n - k, false, pass);
+  if (k > n) return ZERO;
+  const factors = listFallingFactors(n, k < n - k ? k : n - k);
+  cancelFactorial(factors, n, pass);
+  return multiplyFactors(factors, n, pass);
 }
 
 export function calculateGcdOfValues(values: Value[], pass: Pass): Value {

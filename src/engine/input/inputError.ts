@@ -1,7 +1,6 @@
 import type { EngineErrorCode } from '../errors';
 
-export type InputErrorCode =
-  'empty' | 'ambiguous_separator' | 'invalid_grouping' | 'ambiguous_space';
+type InputErrorCode = 'empty' | 'ambiguous_separator' | 'invalid_grouping' | 'ambiguous_space';
 
 export interface InputError {
   code: InputErrorCode | EngineErrorCode;

@@ -5,7 +5,7 @@ import { normalizeCharacters } from './characters';
 import { createInputFailure, type NormalizeResult } from './inputError';
 import { convertNumberText, findArgumentSeparator } from './numberText';
 
-export interface InputOptions {
+interface InputOptions {
   decimalSeparator: DecimalSeparator;
   /** The defined variables. When these lack `x`, an x before `(` or `-` also multiplies. */
   variableNames?: readonly string[];

@@ -8,14 +8,14 @@ import { createExact, estimateLog10, getSign, type Value } from '../numbers/valu
 import { createInputFailure, type InputFailure } from './inputError';
 import { normalizeInput } from './normalizeInput';
 
-export interface NumberInputOptions {
+interface NumberInputOptions {
   decimalSeparator: DecimalSeparator;
   /** In a rate field, `6 %` is 6. */
   isPercentField?: boolean;
   context?: EvaluationContext;
 }
 
-export type NumberInputResult = { ok: true; value: Value; rational: Rational } | InputFailure;
+type NumberInputResult = { ok: true; value: Value; rational: Rational } | InputFailure;
 
 const DEFAULT_CONTEXT: EvaluationContext = { angleUnit: 'deg' };
 

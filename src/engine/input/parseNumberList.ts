@@ -6,8 +6,7 @@ import { createInputFailure, type InputFailure } from './inputError';
 import { isPlainNumber } from './parseNumberInput';
 import { isGroupedInteger, resolveSeparators } from './separators';
 
-export type NumberListResult =
-  { ok: true; values: Rational[]; skippedItems: string[] } | InputFailure;
+type NumberListResult = { ok: true; values: Rational[]; skippedItems: string[] } | InputFailure;
 
 const MAX_ITEM_LENGTH = 100;
 const CELL_DELIMITER_PATTERN = /[\r\n\t;]|[,:] |",|,"/;

@@ -1,4 +1,5 @@
 const MAX_SAFE_INTEGER = BigInt(Number.MAX_SAFE_INTEGER);
+const MIN_SAFE_INTEGER = -MAX_SAFE_INTEGER;
 /** Shifting a value of at least minValue by bitCount leaves a double's 53 bits. */
 const SHIFT_STEPS = [4096, 512, 64, 8].map((bitCount) => ({
   bitCount,
@@ -24,7 +25,8 @@ export function calculateGcd(first: bigint, second: bigint): bigint {
   if (divisor === 0n) return dividend;
   if (divisor === 1n) return 1n;
 
-  return BigInt(calculateSafeGcd(Number(divisor), Number(dividend % divisor)));
+  const safeDividend = dividend > MAX_SAFE_INTEGER ? dividend % divisor : dividend;
+  return BigInt(calculateSafeGcd(Number(safeDividend), Number(divisor)));
 }
 
 /** As calculateGcd, for non-negative safe integers, which Hermes divides without allocating. */
@@ -60,13 +62,15 @@ export function getPowerOfTen(exponent: number): bigint {
   return SMALL_POWERS_OF_TEN[exponent] ?? 10n ** BigInt(exponent);
 }
 
-/** `divisor` must divide `dividend`. Hermes takes quadratic time even to divide by 1. */
+/** `divisor` must divide `dividend`. BigInt division is slow on Hermes, even by 1. */
 export function divideExactly(dividend: bigint, divisor: bigint): bigint {
-  return divisor === 1n ? dividend : dividend / divisor;
+  if (divisor === 1n) return dividend;
+  const fitsDoubles = isSafeInteger(dividend) && isSafeInteger(divisor);
+  return fitsDoubles ? BigInt(Number(dividend) / Number(divisor)) : dividend / divisor;
 }
 
 export function isSafeInteger(value: bigint): boolean {
-  return getAbsoluteInteger(value) <= MAX_SAFE_INTEGER;
+  return value <= MAX_SAFE_INTEGER && value >= MIN_SAFE_INTEGER;
 }
 
 /** Returns the integer whose `degree`-th power is `value` (0 or more), or null when none exists. */

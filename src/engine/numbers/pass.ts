@@ -22,10 +22,6 @@ export interface Pass {
   hasAssumedEquality: boolean;
 }
 
-export function isPastDeadline(pass: Pass): boolean {
-  return Date.now() > pass.deadlineMs;
-}
-
 export function checkDeadline(pass: Pass): void {
-  if (isPastDeadline(pass)) throw new EngineException('precision_limit');
+  if (Date.now() > pass.deadlineMs) throw new EngineException('precision_limit');
 }

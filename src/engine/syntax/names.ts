@@ -3,7 +3,7 @@ import { findFunction } from '../functions/registry';
 const VARIABLE_NAME_PATTERN = /^[a-z][a-z0-9_]{0,15}$/;
 const MAX_BUILT_IN_NAME_LENGTH = 'variance'.length;
 
-export interface Name {
+interface Name {
   kind: 'function' | 'constant' | 'ans' | 'operator' | 'variable';
   /** The canonical spelling. */
   text: string;

@@ -22,7 +22,7 @@ import {
   type TokenKind,
 } from './tokenizer';
 
-export type ParseResult = { ok: true; node: ExpressionNode } | Failure;
+type ParseResult = { ok: true; node: ExpressionNode } | Failure;
 
 const PRODUCT_OPERATIONS = new Map<string, BinaryOperation>([
   ['*', 'multiply'],
