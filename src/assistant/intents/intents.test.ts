@@ -138,6 +138,7 @@ const REFUSALS = [
   ['tip_split', '{bill=80} for {people=2.5}', 'People must be a whole number from 1 to 1,000'],
   ['loan_payment', '{principal=9000} at {interest_rate=5%} for {term=80 years}', 'The term must be from 1 month to 50 years'],
   ['loan_term', '{principal=9000} at {interest_rate=24%} paying {payment=50}', 'This payment doesn’t repay the loan within 50 years'],
+  ['savings_deposit', '{goal=6000} in {term=6 months} saving {deposit_frequency=yearly} at {interest_rate=3%}', 'The term ends before the first deposit'],
   ['base_convert', '{source_base=binary} {value=102}', '2 is not a digit in base 2'],
   ['prime_check', 'is {value=2.5} prime', 'Number must be a whole number'],
   ['prime_count', 'up to {limit=5 billion}', 'Primes can be counted up to 1,000,000'],
@@ -163,6 +164,15 @@ describe('intent calculations', () => {
     });
 
     expect(formatAnswerResult(answer, FORMAT_OPTIONS)).toBe('30 ft²');
+  });
+
+  it('offers no link when the tool would refuse the term', async () => {
+    const { tool } = await answerAnnotated(
+      'loan_payment',
+      '{principal=900} at {interest_rate=5%} for {term=6 months}',
+    );
+
+    expect(tool).toBeNull();
   });
 
   it('links to the tool with the values of the question', async () => {

@@ -71,7 +71,12 @@ function getSchedule(
   throw new AnswerError(`This payment doesn’t repay the loan within ${MAX_LOAN_YEARS} years`);
 }
 
-function createToolLink(input: IntentInput, principal = input.getNumber('principal')): ToolLink {
+/** The tool needs a term of at least one year. */
+function createToolLink(
+  input: IntentInput,
+  principal = input.getNumber('principal'),
+): ToolLink | undefined {
+  if (getYears(input).compare(Rational.ONE) < 0) return undefined;
   const inputs = {
     principal: toInputText(principal, '.'),
     annualRatePercent: input.getFieldText('interest_rate'),
@@ -93,7 +98,7 @@ function describeLoan(input: IntentInput, caption: string): Calculation {
     caption,
     results: rows.filter(({ label }) => label === caption).map(({ value }) => value),
     details: rows.filter(({ label }) => label !== caption),
-    tool: input.has('term') ? createToolLink(input) : undefined,
+    tool: createToolLink(input),
   };
 }
 

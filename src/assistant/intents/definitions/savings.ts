@@ -80,12 +80,17 @@ function createToolLink(input: IntentInput, mode: 'future-value' | 'goal'): Tool
 }
 
 function getDepositCountSource(input: IntentInput): string {
-  return toOperandSource(getYears(input).multiply(Rational.of(getPlanPeriodsPerYear(input))));
+  const depositCount = getYears(input).multiply(Rational.of(getPlanPeriodsPerYear(input)));
+  if (depositCount.compare(Rational.ONE) < 0) {
+    throw new AnswerError('The term ends before the first deposit');
+  }
+  return toOperandSource(depositCount);
 }
 
 /** Returns engine source for the final value of a deposit of 1 in each period. */
 function getAnnuitySource(input: IntentInput): string {
-  if (input.getNumber('interest_rate').isZero()) return getDepositCountSource(input);
+  const depositCount = getDepositCountSource(input);
+  if (input.getNumber('interest_rate').isZero()) return depositCount;
   const periodRate = getPeriodRateSource(input, getPlanPeriodsPerYear(input));
   return `(${getGrowthSource(input)}-1)/${periodRate}`;
 }
