@@ -17,6 +17,8 @@ import { SUM_STORIES } from './sums';
 
 import { TWO_STEP_STORIES } from './twoSteps';
 
+import { VARIATION_STORIES } from './variations';
+
 export const STORIES: Story[] = [
   ...CHANGE_STORIES,
   ...COMBINE_STORIES,
@@ -34,4 +36,5 @@ export const STORIES: Story[] = [
   ...SHOPPING_STORIES,
   ...SUM_STORIES,
   ...TWO_STEP_STORIES,
+  ...VARIATION_STORIES,
 ];
