@@ -145,4 +145,10 @@ export const ALGEBRA_CONCEPTS: Concept[] = [
     text: 'Both measure angles. A full turn is 360 degrees or 2π radians, and one radian is the angle whose arc is as long as the radius. Multiply degrees by π ÷ 180 to get radians. The DEG or RAD badge shows which one the calculator is using.',
     example: { problem: 'Convert 90° to radians.', expression: '90*pi/180', result: '≈1.5708' },
   },
+  {
+    id: 'complex_numbers',
+    title: 'Imaginary and complex numbers',
+    text: 'No real number has a negative square, so i is defined as a number whose square is −1. A complex number, such as 3 + 4i, has a real part and an imaginary part. The Equation Solver shows complex solutions, while the calculator itself works with real numbers only.',
+    example: { problem: 'How far is 3 + 4i from zero?', expression: 'sqrt(3^2+4^2)', result: '5' },
+  },
 ];

@@ -213,4 +213,14 @@ export const MONEY_CONCEPTS: Concept[] = [
       result: '0.6',
     },
   },
+  {
+    id: 'depreciation',
+    title: 'Depreciation',
+    text: 'Depreciation is the value that something loses as it ages. With the straight-line method it loses the same amount every year. With a declining balance it loses the same percent of what is left, so the drop is steepest at first.',
+    example: {
+      problem: 'A car bought for 20,000 loses 15% a year for 3 years.',
+      expression: '20000*0.85^3',
+      result: '12282.5',
+    },
+  },
 ];

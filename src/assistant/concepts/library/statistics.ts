@@ -153,4 +153,15 @@ export const STATISTICS_CONCEPTS: Concept[] = [
       result: '6',
     },
   },
+  {
+    id: 'geometric_mean',
+    title: 'Geometric mean',
+    text: 'The geometric mean of n values is the nth root of their product. It is the right average for things that multiply, such as growth factors, and it is never above the ordinary mean.',
+    example: {
+      problem:
+        'Something doubles one year and grows eightfold the next. Find the average yearly factor.',
+      expression: 'sqrt(2*8)',
+      result: '4',
+    },
+  },
 ];
