@@ -1,6 +1,6 @@
 import { Canvas } from '@shopify/react-native-skia';
 import { scaleLinear } from 'd3-scale';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -35,7 +35,7 @@ interface StackedBarChartProps {
   selectedIndex: number | null;
   /** Called with null when the selected bar is tapped again. */
   onSelect: (index: number | null) => void;
-  /** The parts of the selected bar's tooltip. */
+  /** The parts of the tooltip of a bar that was selected by touching the chart. */
   describeBar: (index: number) => string[];
   summary: string;
   style?: StyleProp<ViewStyle>;
@@ -67,6 +67,7 @@ export function StackedBarChart({ style, ...props }: StackedBarChartProps): Reac
 function Plot(props: StackedBarChartProps & { size: ChartSize }): ReactNode {
   const { bars, firstLabel, selectedIndex, onSelect, describeBar, size } = props;
   const { colors } = useTheme();
+  const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const totals = bars.map((bar) => bar.primaryValue + bar.secondaryValue);
   const plot = createPlotArea(size, Math.max(...totals));
   const primaryTops = useInterpolatedValues(bars.map((bar) => plot.valueScale(bar.primaryValue)));
@@ -78,14 +79,18 @@ function Plot(props: StackedBarChartProps & { size: ChartSize }): ReactNode {
 
   const findIndex = (x: number): number =>
     Math.max(0, Math.min(Math.round(numberScale.invert(x)) - 1, bars.length - 1));
+  const selectBar = (index: number | null): void => {
+    setTouchedIndex(index);
+    onSelect(index);
+  };
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onEnd(({ x }) => onSelect(findIndex(x) === selectedIndex ? null : findIndex(x)));
+    .onEnd(({ x }) => selectBar(findIndex(x) === selectedIndex ? null : findIndex(x)));
   const scrub = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SCRUB_ACTIVATION_DISTANCE, SCRUB_ACTIVATION_DISTANCE])
     .failOffsetY([-SCRUB_ACTIVATION_DISTANCE, SCRUB_ACTIVATION_DISTANCE])
-    .onUpdate(({ x }) => onSelect(findIndex(x)));
+    .onUpdate(({ x }) => selectBar(findIndex(x)));
 
   const geometry = { baseline: plot.bottom, width: plot.width, cornerRadius: CORNER_RADIUS };
   const lower = { ...geometry, tops: primaryTops, color: colors.accent };
@@ -108,7 +113,7 @@ function Plot(props: StackedBarChartProps & { size: ChartSize }): ReactNode {
           <ChartLabel key={tick} text={String(tick)} x={numberScale(tick)} y={plot.labelY} />
         ))}
         {/* Pinned to the top edge, the tooltip leaves the lower parts of the bars in view. */}
-        {selectedIndex !== null && (
+        {selectedIndex !== null && selectedIndex === touchedIndex && (
           <ChartTooltip
             parts={describeBar(selectedIndex)}
             x={numberScale(selectedIndex + 1)}

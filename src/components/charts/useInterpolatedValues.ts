@@ -13,8 +13,10 @@ function resampleValues(values: number[], length: number): number[] {
 
 /** Returns a shared value that moves to values on the UI thread whenever their content changes. */
 export function useInterpolatedValues(values: number[]): SharedValue<number[]> {
-  const interpolatedValues = useSharedValue(values);
-  const serializedValues = JSON.stringify(values);
+  // Skia throws on a path that contains NaN or Infinity.
+  const finiteValues = values.map((value) => (Number.isFinite(value) ? value : 0));
+  const interpolatedValues = useSharedValue(finiteValues);
+  const serializedValues = JSON.stringify(finiteValues);
 
   useEffect(() => {
     const targetValues: number[] = JSON.parse(serializedValues);

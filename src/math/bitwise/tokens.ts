@@ -14,7 +14,8 @@ export type BitwiseToken =
 
 export type TokenizeResult = { ok: true; tokens: BitwiseToken[] } | Int64Failure;
 
-export const MAX_BITWISE_SOURCE_LENGTH = 2000;
+/** Room for the most tokens that an expression may have, each of 64 binary digits. */
+const MAX_BITWISE_SOURCE_LENGTH = 16_000;
 
 /** The first spelling of each operation is the one that is displayed and stored. */
 const OPERATOR_SPELLINGS: Record<BinaryOperation, string[]> = {
@@ -95,10 +96,10 @@ export function tokenizeBitwiseExpression(source: string, base: NumberBase): Tok
   return { ok: true, tokens };
 }
 
-export function formatBitwiseToken(token: BitwiseToken, base: NumberBase): string {
+function formatToken(token: BitwiseToken, formatValue: (value: bigint) => string): string {
   switch (token.kind) {
     case 'number':
-      return formatInt64(token.value, base);
+      return formatValue(token.value);
     case 'operator':
       return OPERATOR_SPELLINGS[token.operation][0];
     case 'not':
@@ -110,8 +111,12 @@ export function formatBitwiseToken(token: BitwiseToken, base: NumberBase): strin
   }
 }
 
-/** Returns text that tokenizeBitwiseExpression reads back in the same base. */
-export function formatBitwiseExpression(tokens: readonly BitwiseToken[], base: NumberBase): string {
-  const text = tokens.map((token) => formatBitwiseToken(token, base)).join(' ');
+/** With the default formatValue, tokenizeBitwiseExpression reads the text back in the same base. */
+export function formatBitwiseExpression(
+  tokens: readonly BitwiseToken[],
+  base: NumberBase,
+  formatValue = (value: bigint): string => formatInt64(value, base),
+): string {
+  const text = tokens.map((token) => formatToken(token, formatValue)).join(' ');
   return text.replace(/\( /g, '(').replace(/ \)/g, ')');
 }

@@ -1,5 +1,6 @@
 import { calculateGcd } from '../../engine';
 import type { Computation } from '../computation';
+import { createReducer } from './modularReduction';
 import { isPrime, MAX_FACTORABLE_INTEGER } from './primality';
 
 export interface PrimeFactor {
@@ -16,7 +17,8 @@ const BATCH_SIZE = 128;
  * than 1, which is composite itself when this increment fails.
  */
 function* findDivisor(composite: bigint, increment: bigint): Computation<bigint> {
-  const advance = (residue: bigint): bigint => (residue * residue + increment) % composite;
+  const reduce = createReducer(composite);
+  const advance = (residue: bigint): bigint => reduce(residue * residue + increment);
   let current = 2n;
   for (let cycleLength = 1; ; cycleLength *= 2) {
     const anchor = current;
@@ -31,7 +33,7 @@ function* findDivisor(composite: bigint, increment: bigint): Computation<bigint>
       let product = 1n;
       for (let index = 0; index < batchSize; index += 1) {
         current = advance(current);
-        product = (product * (anchor - current)) % composite;
+        product = reduce(product * (anchor - current));
       }
       yield;
       if (calculateGcd(product, composite) === 1n) continue;

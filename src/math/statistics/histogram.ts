@@ -1,4 +1,5 @@
 import { Rational } from '../../engine';
+import type { SortedSample } from './sortedSample';
 
 export interface HistogramBins {
   /** One more than counts. A bin includes its lower edge and excludes its upper edge. */
@@ -16,33 +17,39 @@ function roundUpBinWidth(minWidth: Rational): Rational {
   return widths.find((width) => width.compare(minWidth) >= 0) ?? widths[widths.length - 1];
 }
 
-function chooseBinWidth(values: readonly Rational[], range: Rational): Rational {
+function chooseBinWidth({ integers, scale }: SortedSample, range: Rational): Rational {
   if (range.isZero()) return Rational.ONE;
-  const sturgesBinCount = Math.ceil(Math.log2(values.length)) + 1;
+  const sturgesBinCount = Math.ceil(Math.log2(integers.length)) + 1;
   const binCount = Math.min(sturgesBinCount, MAX_TARGET_BIN_COUNT);
   const width = roundUpBinWidth(range.divide(Rational.of(binCount)));
-  const wouldSplitIntegers = !width.isInteger() && values.every((value) => value.isInteger());
+  const wouldSplitIntegers = scale === 1n && !width.isInteger();
   return wouldSplitIntegers ? Rational.ONE : width;
 }
 
-/** Counts values, which lie from min to max, in bins of equal width with round edges. */
-export function calculateHistogram(
-  values: readonly Rational[],
-  { min, max }: { min: Rational; max: Rational },
-): HistogramBins {
-  const width = chooseBinWidth(values, max.subtract(min));
-  const firstEdge = Rational.of(min.divide(width).floor()).multiply(width);
-  const binCount = Number(max.subtract(firstEdge).divide(width).floor()) + 1;
-  const firstMultiple = firstEdge.divide(width).numerator;
-
-  const counts = new Array<number>(binCount).fill(0);
-  for (const { numerator, denominator } of values) {
-    // floor((value - firstEdge) / width), without the gcds that Rational arithmetic would take.
-    const divisor = denominator * width.numerator;
-    counts[Number((numerator * width.denominator - firstMultiple * divisor) / divisor)] += 1;
+/** A binary search. */
+function countValuesBelow({ integers, scale }: SortedSample, limit: Rational): number {
+  const scaledLimit = limit.numerator * scale;
+  let [low, high] = [0, integers.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (integers[middle] * limit.denominator < scaledLimit) low = middle + 1;
+    else high = middle;
   }
+  return low;
+}
+
+/** Counts the values in bins of equal width with round edges. */
+export function calculateHistogram(sample: SortedSample): HistogramBins {
+  const { integers, scale } = sample;
+  const min = Rational.of(integers[0], scale);
+  const max = Rational.of(integers[integers.length - 1], scale);
+  const width = chooseBinWidth(sample, max.subtract(min));
+  const firstMultiple = min.divide(width).floor();
+  const binCount = Number(max.divide(width).floor() - firstMultiple) + 1;
+
   const edges = Array.from({ length: binCount + 1 }, (_, index) =>
-    firstEdge.add(width.multiply(Rational.of(index))),
+    width.multiply(Rational.of(firstMultiple + BigInt(index))),
   );
-  return { edges, counts };
+  const countsBelow = edges.map((edge) => countValuesBelow(sample, edge));
+  return { edges, counts: countsBelow.slice(1).map((count, index) => count - countsBelow[index]) };
 }

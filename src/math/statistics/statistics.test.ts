@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { readCases } from '../../../test/readCases';
 import { Rational, toDecimalText } from '../../engine';
 import { calculateHistogram } from './histogram';
+import { sortSample } from './sortedSample';
 import { calculateStatistics } from './statistics';
 
 const SEEDED = { seed: 1, numRuns: 200 };
@@ -15,7 +16,7 @@ const sample = fc.array(
 );
 
 function getHistogram(values) {
-  const { edges, counts } = calculateHistogram(values, calculateStatistics(values));
+  const { edges, counts } = calculateHistogram(sortSample(values));
   return { edges: edges.map(String), counts };
 }
 
@@ -95,7 +96,7 @@ describe('calculateHistogram', () => {
   it('counts each value in the bin that contains it', () => {
     fc.assert(
       fc.property(sample, (values) => {
-        const { edges, counts } = calculateHistogram(values, calculateStatistics(values));
+        const { edges, counts } = calculateHistogram(sortSample(values));
         const countBelow = (edge) => values.filter((value) => value.compare(edge) < 0).length;
 
         expect(counts).toEqual(

@@ -2,7 +2,6 @@ import { type FormatOptions, serializeValue } from '../../../engine';
 import type { Computation } from '../../../math/computation';
 import type { EquationSolution } from '../../../math/equations/equationSolution';
 import { solveEquation } from '../../../math/equations/solveEquation';
-
 import type { ToolInputs } from '../../../tool-catalog';
 import {
   getFormulaErrorMessage,

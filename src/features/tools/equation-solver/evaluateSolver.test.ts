@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { createToolContext } from '../../../../test/createToolContext';
 import { runToCompletion } from '../../../math/computation';
 import { parseToolInputs } from '../../../tool-catalog';
@@ -32,7 +34,7 @@ describe('evaluateEquation', () => {
     ['X^2 – 5X + 6 = 0', 'x₁ = 2, x₂ = 3'],
     ['2 × n = $1,250.50', 'n = 625.25'],
     ['2x = 1.234,56', 'x = 617.28'],
-    ['2x 3 = 12', 'x = 2'],
+    ['2 x - 3 = 1', 'x = 2'],
     ['x**2 == 9', 'x₁ = −3, x₂ = 3'],
   ])('reads the pasted text %s', (equation, expected) => {
     expect(solveSingle(equation).result?.text).toBe(expected);
@@ -46,9 +48,30 @@ describe('evaluateEquation', () => {
     expect(solveSingle(equation).result.text).toBe(expected);
   });
 
+  it('refuses a number that follows the unknown without a sign', () => {
+    expect(solveSingle('2x 3 = 12').errors).toEqual({
+      equation: expect.stringContaining('Can’t read'),
+    });
+  });
+
   it('states the range of a numerical search', () => {
     expect(solveSingle('sin(x)=0.5').result.note).toBe(
       'Searched real values from −1,000 to 1,000.',
+    );
+  });
+
+  it('gives a result or a message for any text', () => {
+    const fragment = fc.constantFrom(
+      ...'x x x 2 0 0.5 1E99 pi + - * / ^ ^2 ( ) sqrt( ln( ! %'.split(' '),
+    );
+    const side = fc.array(fragment, { minLength: 1, maxLength: 5 }).map((parts) => parts.join(''));
+    fc.assert(
+      fc.property(side, side, (left, right) => {
+        const { result, errors } = solveSingle(`${left}=${right}`);
+
+        expect(result?.text ?? errors.equation).toEqual(expect.stringMatching(/\S/));
+      }),
+      { seed: 1, numRuns: 500 },
     );
   });
 

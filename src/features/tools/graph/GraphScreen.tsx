@@ -1,9 +1,9 @@
+import { Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { GraphMarker, PlottedFunction } from '../../../math/graph/markers';
 import { createPlotScales, type PlotSize, type Viewport } from '../../../math/graph/viewport';
-
 import { useToolInputs } from '../../../state/tool-inputs/useToolInputs';
 import { useLayout } from '../../../theme';
 import { useToolContext } from '../form/useTool';
@@ -94,6 +94,8 @@ export function GraphScreen(): ReactNode {
 
   return (
     <>
+      {/* iOS 26 goes back on a swipe from anywhere, which would compete with panning. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <GraphFrame
         save={save}
         plot={plot}

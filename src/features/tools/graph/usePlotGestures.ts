@@ -40,6 +40,19 @@ export function useLiveViewport(
   };
 }
 
+type DragMode = 'pan' | 'trace';
+
+/** Not state: the next gesture event needs the mode before React has rendered. */
+function useDragMode(): { get: () => DragMode; set: (mode: DragMode) => void } {
+  const modeRef = useRef<DragMode>('pan');
+  return {
+    get: () => modeRef.current,
+    set: (mode) => {
+      modeRef.current = mode;
+    },
+  };
+}
+
 interface PlotGestureHandlers {
   liveViewport: LiveViewport;
   size: PlotSize;
@@ -52,18 +65,16 @@ interface PlotGestureHandlers {
 /** The handlers run on the JS thread, where the compiled functions are. */
 export function usePlotGestures(handlers: PlotGestureHandlers): ComposedGesture {
   const { liveViewport, size, isTraceable, onTrace, onTap } = handlers;
-  const isTracingRef = useRef(false);
+  const dragMode = useDragMode();
 
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(PAN_ACTIVATION_DISTANCE)
     .averageTouches(true)
-    .onBegin((event) => {
-      isTracingRef.current = isTraceable(event);
-    })
+    .onBegin((event) => dragMode.set(isTraceable(event) ? 'trace' : 'pan'))
     .onChange(({ x, changeX, changeY, numberOfPointers }) => {
-      if (numberOfPointers > 1) isTracingRef.current = false;
-      if (isTracingRef.current) onTrace(Math.max(0, Math.min(x, size.width)));
+      if (numberOfPointers > 1) dragMode.set('pan');
+      if (dragMode.get() === 'trace') onTrace(Math.max(0, Math.min(x, size.width)));
       else liveViewport.move((viewport) => panViewport(viewport, { x: changeX, y: changeY }));
     })
     .onEnd(liveViewport.commit);

@@ -6,7 +6,6 @@ import { measureText } from '../../../components/numbers/textMetrics';
 import { useContainerWidth } from '../../../components/numbers/useContainerWidth';
 import { useFontScale } from '../../../components/numbers/useFontScale';
 import { ListGroup, SectionHeader } from '../../../components/structure';
-import { formatInteger } from '../../../engine';
 import { useFormatOptions } from '../../../state/settings/useSettings';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import { formatCount } from '../form/wording';
@@ -21,8 +20,8 @@ export function DivisorGrid({ details }: { details: PrimesDetails }): ReactNode 
   const options = useFormatOptions();
   const [width, handleLayout] = useContainerWidth();
   const fontSize = FONT_SIZE * useFontScale('body');
-  const { divisors, divisorCount, factors } = details;
-  const widestText = formatInteger(divisors[divisors.length - 1], options);
+  const { divisors, divisorCount } = details;
+  const widestText = divisors[divisors.length - 1].text;
   const cellWidth = measureText(widestText, 'body') * fontSize + CELL_PADDING;
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, Math.floor(width / cellWidth)));
   const cellStyle = { width: `${Math.floor(10000 / columnCount) / 100}%` } as const;
@@ -36,24 +35,20 @@ export function DivisorGrid({ details }: { details: PrimesDetails }): ReactNode 
       />
       <ListGroup style={styles.group}>
         <View onLayout={handleLayout} style={styles.grid}>
-          {divisors.map((divisor) => {
-            const text = formatInteger(divisor, options);
-            const isPrime = factors.some(({ prime }) => prime === divisor);
-            return (
-              <View key={text} style={[styles.cell, cellStyle]}>
-                <View style={[styles.pill, isPrime && styles.primePill]}>
-                  <Text
-                    aria-label={isPrime ? `${text}, prime` : undefined}
-                    color={isPrime ? 'accent' : 'textPrimary'}
-                    weight={isPrime ? 600 : 400}
-                    align="center"
-                  >
-                    {text}
-                  </Text>
-                </View>
+          {divisors.map(({ text, isPrime }) => (
+            <View key={text} style={[styles.cell, cellStyle]}>
+              <View style={[styles.pill, isPrime && styles.primePill]}>
+                <Text
+                  aria-label={isPrime ? `${text}, prime` : undefined}
+                  color={isPrime ? 'accent' : 'textPrimary'}
+                  weight={isPrime ? 600 : 400}
+                  align="center"
+                >
+                  {text}
+                </Text>
               </View>
-            );
-          })}
+            </View>
+          ))}
         </View>
       </ListGroup>
     </View>

@@ -29,7 +29,7 @@ export interface PrimesDetails {
   factors: PrimeFactor[];
   divisorCount: number;
   /** The smallest divisors, when there are too many to list. */
-  divisors: bigint[];
+  divisors: { text: string; isPrime: boolean }[];
 }
 
 export type PrimesEvaluation = ToolEvaluation<'primes', PrimesDetails>;
@@ -77,7 +77,10 @@ export function* evaluatePrimes(
       integer,
       factors,
       divisorCount,
-      divisors: listDivisors(factors, MAX_LISTED_DIVISOR_COUNT),
+      divisors: listDivisors(factors, MAX_LISTED_DIVISOR_COUNT).map((divisor) => ({
+        text: formatInteger(divisor, options),
+        isPrime: factors.some(({ prime }) => prime === divisor),
+      })),
       record: {
         summary: `Factors of ${integerText}`,
         result: { format: 'text', text, value: String(integer) },

@@ -12,9 +12,14 @@ import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { BASE_LABELS, formatGroupedInt64 } from './programmerText';
 
 const FONT_SIZE = 18;
-const SELECTED_FONT_SIZE = 34;
+const SELECTED_FONT_SIZE = 32;
 const MIN_FONT_SIZE = 11;
 export const SELECTED_BASE_ROW_HEIGHT = 56;
+
+/** Starts a new line before the low 32 bits: eight groups of four digits. */
+function breakAtHalfWord(binaryText: string): string {
+  return binaryText.replace(/ (?=(\d{4} ){7}\d{4}$)/, '\n');
+}
 
 interface BaseRowProps {
   base: NumberBase;
@@ -55,14 +60,14 @@ export function BaseRow({ base, value, isSelected, isFinal, onPress }: BaseRowPr
             {BASE_LABELS[base]}
           </Text>
           <View onLayout={handleLayout} style={styles.value}>
-            <View style={styles.digits}>
+            <View style={[styles.digits, isSelected && styles.selectedDigits]}>
               <Numeral
                 variant="monospace"
                 size={size}
                 weight={isSelected ? 500 : 400}
                 align="right"
               >
-                {text}
+                {size === MIN_FONT_SIZE && base === 2 ? breakAtHalfWord(text) : text}
               </Numeral>
               {isSelected && isFinal && <DoubleUnderline />}
             </View>
@@ -85,4 +90,6 @@ const useStyles = createThemedStyles((colors) => ({
   selectedRow: { minHeight: SELECTED_BASE_ROW_HEIGHT, backgroundColor: colors.accentSubtle },
   value: { flex: 1, alignItems: 'flex-end' },
   digits: { maxWidth: '100%' },
+  // Leaves room for the underline inside the row.
+  selectedDigits: { marginBottom: spacing.xs },
 }));

@@ -5,8 +5,10 @@ import { Text } from '../../../components/controls';
 import { useAnnouncement } from '../../../components/structure';
 import type { NumberBase } from '../../../math/bitwise/int64';
 import { type BitwiseToken, formatBitwiseExpression } from '../../../math/bitwise/tokens';
+import { useFormatOptions } from '../../../state/settings/useSettings';
 import { MAX_DISPLAY_SCALE, spacing } from '../../../theme';
 import { AccentedOperators } from '../layout/AccentedOperators';
+import { formatGroupedInt64 } from './programmerText';
 
 export const EXPRESSION_LINE_HEIGHT = 26;
 
@@ -20,9 +22,12 @@ interface ExpressionLineProps {
 /** The calculation so far, scrolled to its end. A lone number is only in the base rows. */
 export function ExpressionLine({ tokens, base, errorMessage }: ExpressionLineProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
+  const options = useFormatOptions();
   useAnnouncement(errorMessage ?? null);
   const isLoneNumber = tokens.length === 1 && tokens[0].kind === 'number';
-  const text = isLoneNumber ? '' : formatBitwiseExpression(tokens, base);
+  const text = isLoneNumber
+    ? ''
+    : formatBitwiseExpression(tokens, base, (value) => formatGroupedInt64(value, base, options));
   return (
     <View style={styles.line}>
       <Text

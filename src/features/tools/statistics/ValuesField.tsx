@@ -56,11 +56,10 @@ export function ValuesField(binding: FieldBinding): ReactNode {
 
 const styles = StyleSheet.create({
   input: {
-    minHeight: 78,
+    minHeight: 56,
     maxHeight: 130,
-    marginVertical: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    marginVertical: spacing.md,
+    marginHorizontal: spacing.lg,
     textAlignVertical: 'top',
   },
   preview: {

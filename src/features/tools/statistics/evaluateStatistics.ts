@@ -7,11 +7,11 @@ import {
   MAX_LIST_LENGTH,
   type Numeric,
   parseNumberList,
-  type Rational,
   serializeValue,
 } from '../../../engine';
 import { calculateHistogram } from '../../../math/statistics/histogram';
-import { calculateStatistics, type Statistics } from '../../../math/statistics/statistics';
+import { type SortedSample, sortSample } from '../../../math/statistics/sortedSample';
+import { type Statistics, summarizeSample } from '../../../math/statistics/statistics';
 import type { ToolInputs } from '../../../tool-catalog';
 import type { DetailRow, ToolContext, ToolEvaluation } from '../form/toolEvaluation';
 import { formatApproximation, formatCount, formatInput } from '../form/wording';
@@ -75,11 +75,10 @@ function createSummaryRows(statistics: Statistics, options: FormatOptions): Deta
 }
 
 function createHistogram(
-  values: Rational[],
-  statistics: Statistics,
+  sample: SortedSample,
   options: FormatOptions,
 ): StatisticsDetails['histogram'] {
-  const { edges, counts } = calculateHistogram(values, statistics);
+  const { edges, counts } = calculateHistogram(sample);
   const edgeLabels = edges.map((edge) => formatInput(edge, options));
   const bins = counts.map(
     (count, index) =>
@@ -120,7 +119,8 @@ export function evaluateStatistics(
   const { values, skippedItems } = parsed;
   if (values.length === 0) return createInvalidEvaluation('Enter at least one number.');
 
-  const statistics = calculateStatistics(values);
+  const sample = sortSample(values);
+  const statistics = summarizeSample(sample);
   const { count, mean, median, sampleStdev, populationStdev } = statistics;
   const headline = [
     { label: 'Median', value: formatStatistic(median, options) },
@@ -134,7 +134,7 @@ export function evaluateStatistics(
       text,
       isRounded,
       statistics: headline,
-      histogram: createHistogram(values, statistics, options),
+      histogram: createHistogram(sample, options),
       summaryRows,
       skippedNotice:
         skippedItems.length > 0 ? `Skipped ${listItems(skippedItems, quoteItem, options)}.` : null,
