@@ -6,7 +6,7 @@ export {
   evaluateFormula,
   evaluateLive,
   evaluateNode,
-  evaluateNodeLive,
+  evaluateNodeToDoublePrecision,
 } from './evaluation/evaluate';
 export type { EvaluationContext, EvaluationResult, Step, StepOperation } from './evaluation/types';
 export { formatExpression, getDisplayTokens } from './format/displayTokens';
@@ -32,7 +32,7 @@ export { parseNumberInput } from './input/parseNumberInput';
 export { parseNumberList } from './input/parseNumberList';
 export { MAX_EXPRESSION_LENGTH, MAX_LIST_LENGTH, MAX_NESTING_DEPTH } from './limits';
 export { toDecimalText, toRational } from './numbers/digits';
-export { calculateGcd } from './numbers/integers';
+export { calculateGcd, calculateSafeGcd, isSafeInteger } from './numbers/integers';
 export type { AngleUnit } from './numbers/pass';
 export { Rational } from './numbers/rational';
 export {

@@ -135,12 +135,19 @@ export function evaluateLive(
   return evaluateSource(source, context, { ...LIVE_STRATEGY, displayOptions });
 }
 
-/** As evaluateLive, for a parsed expression and at least 15 significant digits. */
-export function evaluateNodeLive(
+/**
+ * Returns at least 15 significant digits at live precision. It has no timeout, so `precision_limit`
+ * always means that the digits were undecided, and never that the device was busy.
+ */
+export function evaluateNodeToDoublePrecision(
   node: ExpressionNode,
   context: EvaluationContext,
 ): EvaluationResult {
-  return runPasses(node, context, { ...LIVE_STRATEGY, displayOptions: DOUBLE_DISPLAY_OPTIONS });
+  return runPasses(node, context, {
+    ...LIVE_STRATEGY,
+    timeoutMs: Infinity,
+    displayOptions: DOUBLE_DISPLAY_OPTIONS,
+  });
 }
 
 /** As evaluateExpression, but yields between passes. Resolves to null once `signal` aborts. */

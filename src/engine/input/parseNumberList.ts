@@ -77,7 +77,10 @@ export function parseNumberList(
   const skippedItems: string[] = [];
 
   for (const rawCell of cells) {
-    if (isPlainNumber(rawCell, decimalSeparator)) {
+    const shortDecimal = decimalSeparator === '.' ? Rational.parseShortDecimal(rawCell) : null;
+    if (shortDecimal !== null) {
+      values.push(shortDecimal);
+    } else if (isPlainNumber(rawCell, decimalSeparator)) {
       values.push(Rational.parse(rawCell));
     } else if (SPACED_TRIPLES_PATTERN.test(rawCell)) {
       return createInputFailure('ambiguous_space', rawCell);

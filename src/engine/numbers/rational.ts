@@ -10,7 +10,9 @@ import {
 
 const DECIMAL_PATTERN = /^([+-]?)(\d*)\.?(\d*)(?:[eE]([+-]?\d+))?$/;
 /** The digits of such a decimal, and its power of ten, are safe integers. */
-const SHORT_DECIMAL_PATTERN = /^-?\d{1,9}(?:\.\d{1,6})?$/;
+/** Doubles hold every integer of this many digits exactly. */
+const MAX_SHORT_DECIMAL_LENGTH = 15;
+const ZERO_CHARACTER_CODE = '0'.charCodeAt(0);
 const DOUBLE_DIGIT_COUNT = 20;
 /** A longer expansion could exceed the BigInt limit of Hermes, so toString writes a fraction. */
 const MAX_TERMINATING_DECIMAL_PLACES = 1000;
@@ -45,7 +47,8 @@ export class Rational {
 
   /** Parses canonical text such as `-12.5`, `1E-7` or `5/9`. User input needs parseNumberInput. */
   static parse(text: string): Rational {
-    if (SHORT_DECIMAL_PATTERN.test(text)) return Rational.parseShortDecimal(text);
+    const shortDecimal = Rational.parseShortDecimal(text);
+    if (shortDecimal !== null) return shortDecimal;
     const slashIndex = text.indexOf('/');
     if (slashIndex >= 0) {
       const dividend = Rational.parse(text.slice(0, slashIndex));
@@ -60,13 +63,31 @@ export class Rational {
     return Rational.fromScaledInteger(match[1] === '-' ? -digits : digits, decimalPlaces);
   }
 
-  /** Reduces in doubles, which makes reading a long list several times as fast. */
-  private static parseShortDecimal(text: string): Rational {
-    const pointIndex = text.indexOf('.');
-    const scale = pointIndex < 0 ? 1 : 10 ** (text.length - 1 - pointIndex);
-    const scaledInteger = Math.round(Number(text) * scale);
-    const gcd = calculateSafeGcd(Math.abs(scaledInteger), scale);
-    return new Rational(BigInt(scaledInteger / gcd), BigInt(scale / gcd));
+  /**
+   * Parses text such as `-12.5` of at most 15 characters, and returns null for any other text. It
+   * uses no regular expression and reduces in doubles, so a long list reads several times as fast.
+   */
+  static parseShortDecimal(text: string): Rational | null {
+    if (text.length > MAX_SHORT_DECIMAL_LENGTH) return null;
+    const sign = text[0] === '-' ? -1 : 1;
+    const startIndex = sign < 0 ? 1 : 0;
+    let magnitude = 0;
+    let scale = 1;
+    let isFraction = false;
+    for (let index = startIndex; index < text.length; index += 1) {
+      const digit = text.charCodeAt(index) - ZERO_CHARACTER_CODE;
+      if (digit >= 0 && digit <= 9) {
+        magnitude = magnitude * 10 + digit;
+        if (isFraction) scale *= 10;
+      } else if (text[index] === '.' && !isFraction && index > startIndex) {
+        isFraction = true;
+      } else {
+        return null;
+      }
+    }
+    if (text.length === startIndex) return null;
+    const gcd = calculateSafeGcd(magnitude, scale);
+    return new Rational(BigInt((sign * magnitude) / gcd), BigInt(scale / gcd));
   }
 
   /** Returns the shortest decimal that reads back as the finite double `value`. */

@@ -1,6 +1,6 @@
 import {
   compileExpression,
-  evaluateNodeLive,
+  evaluateNodeToDoublePrecision,
   getExactRational,
   getSign,
   Rational,
@@ -52,7 +52,7 @@ export function createRealFunction(
   function evaluatePrecisely(x: number): EvaluationResult {
     const storedText = serializeValue(Rational.fromNumber(x));
     const variables = { ...context.variables, [variableName]: storedText };
-    return evaluateNodeLive(node, { ...context, variables });
+    return evaluateNodeToDoublePrecision(node, { ...context, variables });
   }
 
   const realFunction: RealFunction = {

@@ -1,5 +1,4 @@
-import type { Rational } from '../../engine';
-import { calculateGcd, calculateSafeGcd, isSafeInteger } from '../../engine/numbers/integers';
+import { calculateGcd, calculateSafeGcd, isSafeInteger, type Rational } from '../../engine';
 
 /** Values in ascending order, as integer multiples of 1 / scale, so that sums need no gcd. */
 export interface SortedSample {
