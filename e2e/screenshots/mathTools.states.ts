@@ -8,12 +8,12 @@ import type { ScreenState } from './screenState';
 type Preparation = (page: Page) => Promise<void>;
 
 const SCORES = '72, 85, 78, 91, 64, 77, 82, 69, 74, 88, 58, 79, 83, 71, 95, 76, 67, 80, 73, 78';
-const LONG_COLUMN = [
+const LONG_ROW = [
   'Price',
-  ...Array.from({ length: 10_000 }, (_, index) =>
+  ...Array.from({ length: 3000 }, (_, index) =>
     (1000 + 400 * (Math.sin(index) + Math.sin(index * 1.7))).toFixed(2),
   ),
-].join('\n');
+].join('\t');
 const FUNCTIONS = ['x^2-2', 'x', '3 sin(x)', 'x/2-4', '1/x'];
 
 function createStates(toolId: string, preparations: Record<string, Preparation>): ScreenState[] {
@@ -69,7 +69,7 @@ async function enterXor(page: Page): Promise<void> {
 export const states: ScreenState[] = [
   ...createStates('statistics', {
     scores: fill({ Values: SCORES }),
-    'long-column': fill({ Values: LONG_COLUMN }),
+    'long-row': fill({ Values: LONG_ROW }),
     invalid: fill({ Values: 'apples' }),
   }),
   ...createStates('equation-solver', {

@@ -23,8 +23,9 @@ interface TermProps extends FieldBinding {
 
 function Term({ label, unknown, isWrapped, ...binding }: TermProps): ReactNode {
   const field = useNumberField(binding);
+  const wrappedStyle = useLayout().isLargeText ? styles.wideTerm : styles.narrowTerm;
   return (
-    <View style={[styles.term, isWrapped ? styles.wrappedTerm : unknown && styles.unknownTerm]}>
+    <View style={[styles.term, isWrapped ? wrappedStyle : unknown && styles.unknownTerm]}>
       <NumberCell field={field} label={label} placeholder="0" style={styles.cell} />
       {unknown && (
         <Text aria-hidden size={15} color="textSecondary">
@@ -98,6 +99,7 @@ const styles = StyleSheet.create({
   term: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   // The unknown's label takes this much of its term, so that all cells are equally wide.
   unknownTerm: { flexBasis: 27 },
-  wrappedTerm: { flexGrow: 0, flexBasis: '32%', minWidth: 'auto' },
+  narrowTerm: { flexGrow: 0, flexBasis: '32%', maxWidth: '32%' },
+  wideTerm: { flexGrow: 0, flexBasis: '49%', maxWidth: '49%' },
   cell: { flex: 1, minWidth: sizes.touchTarget, paddingHorizontal: spacing.xs },
 });

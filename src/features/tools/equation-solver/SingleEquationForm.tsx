@@ -12,10 +12,9 @@ import { SymbolRow } from '../fields/SymbolRow';
 import { usesTrigonometry } from '../form/formulaText';
 import { DetailList } from '../layout/DetailList';
 import { EquationRow } from './EquationRow';
-import { MAX_HEADER_LINE_COUNT } from './SolutionList';
-import type { SolverEvaluation } from './solverEvaluation';
+import { MAX_HEADER_LINE_COUNT, type SolverEvaluation } from './solverEvaluation';
 
-const ROW_SYMBOLS = ['x', '^', '(', ')', '+', '−', '='];
+const ROW_SYMBOLS = ['x', '^', '+', '−', '=', '(', ')'];
 const TOOLBAR_SYMBOLS = ['x', '^', '=', '+', '−', '(', ')', '×', '÷', '√', 'π'];
 const ANGLE_OPTIONS = [
   { value: 'deg', label: 'Degrees' },

@@ -7,10 +7,7 @@ import { Numeral } from '../../../components/numbers/Numeral';
 import { fitFontSize, measureText } from '../../../components/numbers/textMetrics';
 import { useContainerWidth } from '../../../components/numbers/useContainerWidth';
 import { spacing, useLayout } from '../../../theme';
-import type { SolutionLine } from './solverEvaluation';
-
-/** Further solutions are listed in the form. */
-export const MAX_HEADER_LINE_COUNT = 4;
+import { selectHeaderLines, type SolutionLine } from './solverEvaluation';
 
 const MAX_FONT_SIZE = 56;
 const COMPACT_MAX_FONT_SIZE = 44;
@@ -48,7 +45,7 @@ export function SolutionList({
 }): ReactNode {
   const [width, handleLayout] = useContainerWidth();
   const maxFontSize = useLayout().isCompact ? COMPACT_MAX_FONT_SIZE : MAX_FONT_SIZE;
-  const shownLines = lines.slice(0, MAX_HEADER_LINE_COUNT);
+  const shownLines = selectHeaderLines(lines);
   const hasDecimals = shownLines.some(({ decimalText }) => decimalText);
 
   const inlineEm = shownLines.reduce(
@@ -88,11 +85,6 @@ export function SolutionList({
           )}
         </View>
       ))}
-      {lines.length > shownLines.length && (
-        <Text variant="caption" color="textSecondary">
-          and {lines.length - shownLines.length} more, listed below
-        </Text>
-      )}
     </View>
   );
 }

@@ -18,7 +18,9 @@ import { listSolutionSteps } from './solutionSteps';
 import {
   createPrompt,
   formatSolutionLine,
+  MAX_HEADER_LINE_COUNT,
   NO_DETAILS,
+  selectHeaderLines,
   type SolutionLine,
   type SolverEvaluation,
 } from './solverEvaluation';
@@ -30,7 +32,8 @@ const COUNT_WORDS = ['No', 'One', 'Two', 'Three', 'Four'];
 function getCaption({ roots, method }: SolvedSolution): string {
   if (roots.length === 0) return 'Result';
   if (method.kind !== 'quadratic') {
-    return `${COUNT_WORDS[roots.length] ?? roots.length} ${roots.length === 1 ? 'solution' : 'solutions'}`;
+    if (roots.length > MAX_HEADER_LINE_COUNT) return `${roots.length} solutions, including`;
+    return `${COUNT_WORDS[roots.length]} ${roots.length === 1 ? 'solution' : 'solutions'}`;
   }
   if (roots.length === 1) return 'One double root';
   return roots[0].imaginary ? 'Two complex roots' : 'Two real roots';
@@ -97,6 +100,7 @@ export function* evaluateEquation(
     result: {
       ...NO_DETAILS,
       text,
+      collapsedText: selectHeaderLines(lines).map(formatSolutionLine).join(', ') || text,
       note: description?.note,
       lines,
       steps,

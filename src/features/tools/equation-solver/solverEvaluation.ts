@@ -33,6 +33,18 @@ export type SolverEvaluation = ToolEvaluation<'equation-solver', SolverDetails>;
 
 export const NO_DETAILS: SolverDetails = { lines: [], chart: null, steps: [], checks: [] };
 
+/** With more solutions than this, the header shows a sample and the form lists them all. */
+export const MAX_HEADER_LINE_COUNT = 4;
+const SAMPLE_LINE_COUNT = 2;
+
+/** The sample is the smallest non-negative solutions: 30 and 150 for sin(x) = 0.5 in degrees. */
+export function selectHeaderLines(lines: SolutionLine[]): SolutionLine[] {
+  if (lines.length <= MAX_HEADER_LINE_COUNT) return lines;
+  const negativeCount = lines.filter(({ text }) => text.startsWith('−')).length;
+  const startIndex = Math.min(negativeCount, lines.length - SAMPLE_LINE_COUNT);
+  return lines.slice(startIndex, startIndex + SAMPLE_LINE_COUNT);
+}
+
 export function formatSolutionLine({ name, text, isRounded }: SolutionLine): string {
   return `${name} ${isRounded ? '≈' : '='} ${text}`;
 }

@@ -11,9 +11,10 @@ import { type FormulaError, substituteLongNames } from '../../../math/equations/
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
-const WORD_PATTERN = /[a-z]\w*/gi;
+/** A word, with the digits that follow it without a sign. */
+const WORD_PATTERN = /[a-z]\w*(?: +\d+)?/gi;
 /** Copying x² from a web page often gives x2. An e starts the exponent of a number. */
-const LETTER_WITH_DIGITS_PATTERN = /^[a-df-z]\d+$/i;
+const LETTER_WITH_DIGITS_PATTERN = /^[a-df-z] *\d+$/i;
 const TRIGONOMETRY_PATTERN = /(sin|cos|tan|sec|csc|cot)(?!h)/i;
 
 export function toSuperscript(digits: string): string {
@@ -56,7 +57,7 @@ export function readFormulaSource(
     .match(WORD_PATTERN)
     ?.find((word) => LETTER_WITH_DIGITS_PATTERN.test(word) && !variableNames.includes(word));
   if (ambiguousWord) {
-    const [letter, digits] = [ambiguousWord[0], ambiguousWord.slice(1)];
+    const [letter, digits] = [ambiguousWord[0], ambiguousWord.slice(1).trim()];
     return {
       ok: false,
       message: `Write “${ambiguousWord}” as ${letter}^${digits} or as ${digits}${letter}.`,

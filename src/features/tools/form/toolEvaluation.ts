@@ -31,6 +31,8 @@ interface ToolRecord<Id extends ToolId> {
 export interface ToolResult<Id extends ToolId> {
   /** The primary result as displayed, and as copied. */
   text: string;
+  /** Replaces a long text in the collapsed header. */
+  collapsedText?: string;
   unit?: string;
   isRounded?: boolean;
   /** A sentence under the result. */

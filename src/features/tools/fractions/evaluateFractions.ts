@@ -109,7 +109,7 @@ function deriveConversion(
   return { summary: `${decimalText} as a fraction`, unreduced, steps };
 }
 
-function listFinalSteps(unreduced: WrittenFraction, options: FormatOptions): DetailRow[] {
+function listFinalSteps({ unreduced, summary }: Derivation, options: FormatOptions): DetailRow[] {
   const value = reduceFraction(unreduced);
   const commonFactor = unreduced.denominator / value.denominator;
   const decimal = toRepeatingDecimal(value, MAX_REPEATING_DECIMAL_COUNT);
@@ -120,8 +120,9 @@ function listFinalSteps(unreduced: WrittenFraction, options: FormatOptions): Det
       value: `${formatFraction(unreduced, options)} = ${formatFraction(value, options)}`,
     });
   }
-  if (decimal?.repetend) {
-    steps.push({ label: 'Repeating decimal', value: formatRepeatingDecimal(decimal, options) });
+  const decimalText = decimal?.repetend && formatRepeatingDecimal(decimal, options);
+  if (decimalText && !summary.startsWith(decimalText)) {
+    steps.push({ label: 'Repeating decimal', value: decimalText });
   }
   return steps;
 }
@@ -156,7 +157,7 @@ export function evaluateFractions(
       text,
       value,
       statistics,
-      steps: [...derivation.steps, ...listFinalSteps(derivation.unreduced, options)],
+      steps: [...derivation.steps, ...listFinalSteps(derivation, options)],
       record: {
         summary: derivation.summary,
         result: { format: 'text', text, value: serializeValue(value) },

@@ -168,7 +168,7 @@ export function CollapsedResultHeader({
       {result ? (
         <View style={styles.fill}>
           <ResultValue
-            text={result.text}
+            text={result.collapsedText ?? result.text}
             unit={result.unit}
             isRounded={result.isRounded}
             isFinal={isSaved}
