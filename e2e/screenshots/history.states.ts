@@ -3,12 +3,17 @@ import type { Page } from '@playwright/test';
 import { openTab, tapButton, tapKeys } from '../support/actions';
 import { CHANGE_QUESTION, openAsk, submitQuestion } from '../support/ask';
 import { pasteExpression } from '../support/calculatorActions';
+import { fillFields } from '../support/toolActions';
 import { getHistoryRow, longPressElement, pinEntry, swipeLeft } from '../support/historyActions';
 import type { ScreenState } from './screenState';
 
 const FAKE_ASSISTANT_ROUTE = '/?assistant=fake';
+const LONG_EXPRESSION = 'sin(30)+Ans+123456789*987654321+555555/777777+2^40+sqrt(1000003)';
 const LONG_LABEL = 'Quarterly estimate for the accountant 📎';
-const TOAST_DURATION_MS = 5000;
+
+function waitForToastToClose(page: Page): Promise<void> {
+  return page.getByText('1 entry updated').waitFor({ state: 'detached' });
+}
 
 async function saveToolResult(
   page: Page,
@@ -17,11 +22,7 @@ async function saveToolResult(
 ): Promise<void> {
   await openTab(page, 'Tools');
   await tapButton(page, title);
-  for (const [name, text] of Object.entries(fields)) {
-    const field = page.getByRole('textbox', { name, exact: true });
-    await field.fill(text);
-    await field.blur();
-  }
+  await fillFields(page, fields);
   await tapButton(page, 'Save to history');
   await tapButton(page, 'Back');
 }
@@ -58,7 +59,7 @@ async function openHistoryWith(page: Page, keys = '200+10%=1/3+1/6=1450*12='): P
 async function openLabelledEntry(page: Page): Promise<void> {
   await openHistoryWith(page, '1450*12=');
   await pinEntry(page, '1,450', 'Yearly rent');
-  await page.waitForTimeout(TOAST_DURATION_MS);
+  await waitForToastToClose(page);
   await getHistoryRow(page, '1,450').tap();
 }
 
@@ -75,17 +76,16 @@ async function prepareDayGroups(page: Page): Promise<void> {
   await openHistoryWith(page, '1450*12=');
   await pinEntry(page, '1,450', 'Yearly rent');
   await pinEntry(page, '200,000', 'Maple Street');
-  await page.reload();
-  await getHistoryRow(page, '1,450').waitFor();
+  await waitForToastToClose(page);
 }
 
 async function prepareLongValues(page: Page): Promise<void> {
   await saveExpressions(page, ['170!', 'sqrt(8)', '-987654321098765/7', '100000/7']);
-  await saveExpressions(page, ['sin(30)+Ans+123456789*987654321+555555/777777+2^40+sqrt(1000003)']);
+  await saveExpressions(page, [LONG_EXPRESSION]);
   await saveToolResult(page, 'Equation Solver', { Equation: 'x^3-2x^2-7x+1=0' });
   await openTab(page, 'History');
-  await pinEntry(page, 'sin', LONG_LABEL);
-  await page.waitForTimeout(TOAST_DURATION_MS);
+  await pinEntry(page, 'sin(30)', LONG_LABEL);
+  await waitForToastToClose(page);
 }
 
 const statesByName: Record<string, (page: Page) => Promise<void>> = {
@@ -127,8 +127,11 @@ const statesByName: Record<string, (page: Page) => Promise<void>> = {
   },
   'detail-calculation': openLabelledEntry,
   'detail-long-values': async (page) => {
-    await prepareLongValues(page);
-    await getHistoryRow(page, 'sin').tap();
+    await saveExpressions(page, ['100000/7', LONG_EXPRESSION]);
+    await openTab(page, 'History');
+    await pinEntry(page, 'sin(30)', LONG_LABEL);
+    await waitForToastToClose(page);
+    await getHistoryRow(page, 'sin(30)').tap();
   },
   'detail-question': async (page) => {
     await saveAnswer(page, CHANGE_QUESTION);
@@ -143,6 +146,14 @@ const statesByName: Record<string, (page: Page) => Promise<void>> = {
   'label-suggestion': async (page) => {
     await openLabelledEntry(page);
     await tapButton(page, 'Suggest label');
+  },
+  'label-discard': async (page) => {
+    await openHistoryWith(page, '1+1=2+2=');
+    await longPressElement(getHistoryRow(page, '1 + 1'));
+    await tapButton(page, 'Select all');
+    await tapButton(page, 'Label');
+    await page.getByLabel('Label text').fill('Homework');
+    await tapButton(page, 'Close');
   },
   'label-too-long': async (page) => {
     await openHistoryWith(page, '1+1=');

@@ -117,6 +117,7 @@ export function HistoryScreen(): ReactNode {
             title={
               selection ? `${formatInteger(selectedCount, formatOptions)} selected` : 'History'
             }
+            isSelecting={selection !== null}
             actions={
               selection ? renderSelectionActions() : <HistoryToolbar onExport={openExport} />
             }

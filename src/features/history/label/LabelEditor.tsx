@@ -5,11 +5,13 @@ import { MAX_LABEL_LENGTH } from '../../../assistant/labels/labelLength';
 import type { LabelSubject } from '../../../assistant/labels/labelSubject';
 import { Button, ButtonRow, FieldError, Text, TextInput } from '../../../components/controls';
 import { formatEntryCount } from '../../../components/history/storageText';
-import { BottomSheet, ConfirmDialog } from '../../../components/structure';
+import { BottomSheet, useAnnouncement } from '../../../components/structure';
 import { useFormatOptions } from '../../../state/settings/useSettings';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { LabelSuggestion } from './LabelSuggestion';
 import { getLabelLength, normalizeLabel } from './labelText';
+
+const DISCARD_PROMPT = 'Discard this label?';
 
 interface LabelEditorProps {
   isOpen: boolean;
@@ -33,6 +35,12 @@ export function LabelEditor(props: LabelEditorProps): ReactNode {
   const labelLength = getLabelLength(label);
   const isTooLong = labelLength > MAX_LABEL_LENGTH;
   const canSave = !isTooLong && (label !== null || savedLabel !== null);
+  useAnnouncement(isConfirmingDiscard ? DISCARD_PROMPT : null);
+
+  function editText(nextText: string): void {
+    setEditedText(nextText);
+    setIsConfirmingDiscard(false);
+  }
 
   function closeEditor(): void {
     setIsConfirmingDiscard(false);
@@ -41,7 +49,8 @@ export function LabelEditor(props: LabelEditorProps): ReactNode {
   }
 
   function requestClose(): void {
-    if (label !== null && label !== savedLabel) setIsConfirmingDiscard(true);
+    const hasUnsavedText = label !== null && label !== savedLabel;
+    if (hasUnsavedText && !isConfirmingDiscard) setIsConfirmingDiscard(true);
     else closeEditor();
   }
 
@@ -49,13 +58,30 @@ export function LabelEditor(props: LabelEditorProps): ReactNode {
     if (await onSave(nextLabel)) closeEditor();
   }
 
-  const buttons = (
+  const saveButtons = (
     <ButtonRow>
       {(savedLabel !== null || entryCount > 1) && (
         <Button variant="secondary" label="Remove" onPress={() => saveLabel(null)} />
       )}
       <Button label="Save" isDisabled={!canSave} onPress={() => saveLabel(label)} />
     </ButtonRow>
+  );
+
+  // Asked inside the sheet, because the keyboard would cover a dialog.
+  const discardPrompt = (
+    <>
+      <Text weight={600} style={styles.prompt}>
+        {DISCARD_PROMPT}
+      </Text>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label="Keep editing"
+          onPress={() => setIsConfirmingDiscard(false)}
+        />
+        <Button variant="destructive" label="Discard" onPress={closeEditor} />
+      </ButtonRow>
+    </>
   );
 
   return (
@@ -76,7 +102,7 @@ export function LabelEditor(props: LabelEditorProps): ReactNode {
               returnKeyType="done"
               submitBehavior="submit"
               value={text}
-              onChangeText={setEditedText}
+              onChangeText={editText}
               onSubmitEditing={() => canSave && saveLabel(label)}
               style={styles.input}
             />
@@ -87,19 +113,8 @@ export function LabelEditor(props: LabelEditorProps): ReactNode {
         </View>
         {isTooLong && <FieldError message={`Use ${MAX_LABEL_LENGTH} characters or fewer`} />}
       </View>
-      {suggestionSubject && (
-        <LabelSuggestion subject={suggestionSubject} onAccept={setEditedText} />
-      )}
-      {buttons}
-      <ConfirmDialog
-        isOpen={isConfirmingDiscard}
-        title="Discard this label?"
-        message="What you typed hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={closeEditor}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
+      {suggestionSubject && <LabelSuggestion subject={suggestionSubject} onAccept={editText} />}
+      {isConfirmingDiscard ? discardPrompt : saveButtons}
     </BottomSheet>
   );
 }
@@ -115,6 +130,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.accent,
   },
+  prompt: { paddingHorizontal: spacing.xs },
   invalidField: { borderColor: colors.danger },
   input: { flex: 1, minHeight: sizes.touchTarget },
 }));

@@ -14,12 +14,19 @@ const HEADER_HEIGHT = 56;
 
 interface HistoryHeaderProps {
   title: string;
+  /** Shrinks the title on a small screen, where the selection's buttons need the room. */
+  isSelecting: boolean;
   actions: ReactNode;
   /** Shares the title's line on a phone in landscape, and otherwise follows it. */
   searchField: ReactNode;
 }
 
-export function HistoryHeader({ title, actions, searchField }: HistoryHeaderProps): ReactNode {
+export function HistoryHeader({
+  title,
+  isSelecting,
+  actions,
+  searchField,
+}: HistoryHeaderProps): ReactNode {
   const { isCompact, isLandscape, screenMargin } = useLayout();
   const isSearchInline = isCompact && isLandscape;
   return (
@@ -27,7 +34,7 @@ export function HistoryHeader({ title, actions, searchField }: HistoryHeaderProp
       <View style={styles.titleRow}>
         <Text
           role="heading"
-          variant="titleLarge"
+          variant={isSelecting && isCompact ? 'title' : 'titleLarge'}
           aria-live="polite"
           maxFontSizeMultiplier={MAX_DISPLAY_SCALE}
         >
