@@ -1,4 +1,5 @@
 import { evaluate, isOperatorNode, isParenthesisNode, parse, type MathNode } from 'mathjs';
+
 import type { Story } from './story';
 
 interface Equation {

@@ -1,4 +1,5 @@
 import { compile, type EvalFunction } from 'mathjs';
+
 import type { Random } from '../generator/template/random';
 import type { Story } from './story';
 

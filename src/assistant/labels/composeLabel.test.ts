@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { answerAnnotated, interpretAnnotated } from '../../../test/annotatedQuestion';
 import { DEFAULT_FORMAT_OPTIONS } from '../../engine';
 import { composeLabel } from './composeLabel';

@@ -23,12 +23,16 @@ const AMOUNT_LABELS: [RegExp, string][] = [
   [/^how long (is|was|are|were) (each|one|the|a) (?!trip|drive|flight)/, 'Length'],
   [/^how long/, 'Time'],
   [/^how much more\b.*\bneed/, 'Still needed'],
-  [/^how much (more|less|\w+er)\b|\bdifference\b/, 'Difference'],
+  [
+    /^how much (more|less|(tall|short|long|heavi|light|cheap|bigg|small|old|young|fast|high|farth|furth)er)\b|\bdifference\b/,
+    'Difference',
+  ],
   [/\b(left|remains?|remaining)\b/, 'Left over'],
   [/\b(price|cost) per (\w+)/, '$1 per $2'],
   [/\b(?:per|a|an|each) (hour|day|week|month|year|person)\b/, 'Per $1'],
   [/\bper (\w+)/, 'Per $1'],
   [/^(how|what|find).*\beach\b/, 'Each'],
+  [/\b(average \w+)/, '$1'],
   [
     /\b(profit|balance|remainder|percentage|percent|fraction|speed|distance|sum|product|average)\b/,
     '$1',
@@ -46,9 +50,9 @@ const AMOUNT_LABELS: [RegExp, string][] = [
 const COUNT_LABELS: [RegExp, string][] = [
   [/^(more|fewer|less)\b.* than (?:(?:the|on|in|did|does) )?(\w+s)\b/, '$1 # than $2'],
   [/\bthan\b/, 'Difference in #'],
-  [/^more\b.*\b(need|needed|must|have to|to go)\b/, 'More # needed'],
+  [/^more\b(.*\b(need|needed|must|have to|to go)\b|( \w+)?$)/, 'More # needed'],
   [/^(more|fewer|less)\b/, 'Difference in #'],
-  [/\b(at first|to (begin|start) with|start with|originally|initially)\b/, '# at first'],
+  [/\b(at first|(begin|start) with|originally|initially)\b/, '# at first'],
   [/\b(left|remain|remaining|still)\b/, '# left'],
   [
     /\b(?:per|in each|on each|for each|does each|did each|will each) (?!one|get|have)(\w+)/,
@@ -119,9 +123,9 @@ function findOnlyCountedNoun(question: string): string | null {
 
 /** Reads "flour" from "how much flour", and "population" from "what is the population". */
 function labelAskedNoun(request: string): string | null {
-  const remainder =
-    /^(?:how much|(?:what(?:['’]?s| is| was)|find) (?:the|my|his|her|its)) (\D*)$/.exec(
-      request,
-    )?.[1] ?? '';
-  return joinWords(readNounPhrase(splitWords(remainder), 0)) || null;
+  const match =
+    /^how much (.*)/.exec(request) ??
+    /^(?:what(?:['’]?s| is| was)|find) (?:the|my|his|her|its) (\D*)$/.exec(request);
+  // The article makes a word such as "paint" a noun.
+  return match && (joinWords(readNounPhrase(splitWords(`the ${match[1]}`), 1)) || null);
 }

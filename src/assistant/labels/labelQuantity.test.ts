@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { MAX_LABEL_LENGTH } from './labelLength';
 import { labelQuantity } from './labelQuantity';
 
@@ -36,6 +37,7 @@ describe('labelQuantity', () => {
       'Each box holds 6 pens. I earn $15 an hour.',
       ['Pens per box', 'Amount per hour'],
     ],
+    ['the subject of "each", without its verb', 'Each bus seats 45 people', ['People per bus']],
     ['the group of a size', 'I planted 5 rows of 9 leeks', ['Rows', 'Leeks per row']],
     ['what money is spent on', 'I spent $18 on gas and $47 on groceries', ['Gas', 'Groceries']],
     ['the heading in a terse list', 'rent 900 food 300', ['Rent', 'Food']],

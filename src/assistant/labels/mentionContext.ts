@@ -60,7 +60,11 @@ export function readMentionContext(
   const verbIndex = wordsBefore.map(isMainVerb).lastIndexOf(true);
   const predicate =
     verbIndex < wordsBefore.length - clauseBefore.length ? readPredicate(clauseAfter) : null;
-  const stateWord = [...clauseAfter, ...clauseBefore].find(({ text }) => STATES.get(text));
+  // Before a number, "left" is a verb: "the bus left with 28 riders".
+  const stateWord = [
+    ...clauseAfter.slice(0, 2),
+    ...clauseBefore.filter(({ text }) => text !== 'left'),
+  ].find(({ text }) => STATES.has(text));
 
   return {
     state: stateWord && predicate !== 'that left' ? (STATES.get(stateWord.text) ?? null) : null,
@@ -85,14 +89,19 @@ function isMainVerb(word: Word, index: number, words: Word[]): boolean {
 }
 
 /** Describes a number that is its clause's subject: "3 were broken", "4 flew away". */
-function readPredicate([first, second]: (Word | undefined)[]): string | null {
+function readPredicate([first, second, third]: (Word | undefined)[]): string | null {
   if (!first) return null;
   if (PASSIVE_AUXILIARIES.has(first.text)) {
     if (second?.wordClass === 'verb') return second.text;
     return second?.wordClass === 'content' ? `that ${first.text} ${second.text}` : null;
   }
-  if (first.wordClass !== 'verb' && first.text !== 'left') return null;
-  const hasComplement = second && (PARTICLES.has(second.text) || second.wordClass === 'content');
+  const hasObject =
+    second?.wordClass === 'number' ||
+    ['had', 'cost', 'needed'].includes(findParticiple(first.text) ?? '');
+  if (hasObject || (first.wordClass !== 'verb' && first.text !== 'left')) return null;
+  const hasComplement =
+    second &&
+    ((PARTICLES.has(second.text) && third === undefined) || second.wordClass === 'content');
   return `that ${first.text}${hasComplement ? ` ${second.text}` : ''}`;
 }
 

@@ -60,7 +60,15 @@ const OPERATION_ACTIONS = createWordSet(
   'added taken raised split shared worked found received given needed wanted made gone left done',
 );
 
+let cache: { question: string; mentions: Mention[] } | null = null;
+
+/** Caches the last question, whose numbers are labelled one by one for every interpretation. */
 export function findMentions(question: string): Mention[] {
+  if (cache?.question !== question) cache = { question, mentions: readMentions(question) };
+  return cache.mentions;
+}
+
+function readMentions(question: string): Mention[] {
   const words = splitWords(question);
   const mentions: Mention[] = [];
   let impliedNoun = findAskedNoun(words);
@@ -79,7 +87,8 @@ export function findMentions(question: string): Mention[] {
     const isObject =
       mentions.length > 0 &&
       ['in', 'on', 'into', 'among', 'between'].includes(words[index - 1].text);
-    if (mention.isCount && !isObject) impliedNoun = mention.noun?.split(' per ')[0] ?? null;
+    if (mention.isCount && !isObject && mention.noun?.split(' ').some(isPlural))
+      impliedNoun = mention.noun?.split(' per ')[0] ?? null;
     mentions.push(mention);
   }
   return mentions;
@@ -189,7 +198,10 @@ function nameBareNumber(
   if (isMoney || MONEY_ACTIONS.has(action ?? '')) {
     const purpose = readPurpose(words, endIndex);
     const isEach = ['each', 'apiece', 'ea'].includes(words[endIndex]?.text);
-    if (purpose !== null) return purpose;
+    if (purpose !== null)
+      return subject !== null && isPlural(subject) && words[endIndex].text === 'for'
+        ? `${subject} for ${purpose}`
+        : purpose;
     if (subject === null) return isEach && rateUnit === null ? 'price each' : GENERIC_NOUN;
     if (rateUnit !== null) return isPlural(subject) ? 'price' : subject;
     return isPlural(subject) || isEach ? `price of ${subject}` : subject;

@@ -45,7 +45,7 @@ const DIMENSIONS = new Map(
 const OPERATION_NOUNS =
   createWordSet(`sum product difference quotient root square cube power log ln sin sine cos cosine tan tangent
   sqrt factorial remainder mod modulo base value answer result number reciprocal logarithm nearest
-  choose decimal decimals places ways`);
+  choose decimal decimals places`);
 
 /** Reads "cups of flour". In a list such as "rent 900 food 300", the next noun is the next item's. */
 export function readCountedPhrase(words: Word[], startIndex: number, followsNoun: boolean): Word[] {
@@ -105,8 +105,7 @@ export function readGroupNoun(words: Word[], numberIndex: number, endIndex: numb
   const [group, link] = [words[numberIndex - 2], words[numberIndex - 1]];
   if (group?.wordClass !== 'content' || !isPlural(group.text)) return null;
   const hasEach = words.slice(endIndex, endIndex + 2).some(({ text }) => text === 'each');
-  const isCounted =
-    words[numberIndex - 3]?.wordClass === 'number' || words[numberIndex - 3]?.text.startsWith('in');
+  const isCounted = words[numberIndex - 3]?.wordClass === 'number' || endIndex === numberIndex + 1;
   return isCounted && (link.text === 'of' || (link.text === 'with' && hasEach))
     ? toSingular(group.text)
     : null;
@@ -122,7 +121,9 @@ export function readDistributiveSubject(words: Word[], numberIndex: number): str
     const { text, wordClass } = words[index];
     if (text === 'each' || text === 'every') {
       const followsNumber = words[index - 1]?.wordClass === 'number';
-      return followsNumber ? null : joinWords(readNounPhrase(words, index + 1)) || null;
+      // "Each" takes a singular noun, so in "each bus seats 45" the word in -s is the verb.
+      const phrase = readNounPhrase(words, index + 1).filter((word) => !isPlural(word.text));
+      return followsNumber ? null : joinWords(phrase) || null;
     }
     if (wordClass !== 'content' && wordClass !== 'verb' && !AUXILIARIES.has(text)) return null;
   }

@@ -14,9 +14,7 @@ import { RELATION_STORIES } from './relations';
 import { SCHOOL_STORIES } from './school';
 import { SHOPPING_STORIES } from './shopping';
 import { SUM_STORIES } from './sums';
-
 import { TWO_STEP_STORIES } from './twoSteps';
-
 import { VARIATION_STORIES } from './variations';
 
 export const STORIES: Story[] = [
