@@ -36,9 +36,11 @@ for (const state of states) {
     for (const variant of variants) {
       const [deviceName, colorScheme] = variant.split('-');
       const { insets, ...viewportSize } = DEVICES[deviceName];
+      // Chromium drops the color scheme's change event when a resize renders in the same frame.
+      await page.emulateMedia({ colorScheme: colorScheme as 'light' | 'dark' });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       await page.setViewportSize(viewportSize);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-      await page.emulateMedia({ colorScheme: colorScheme as 'light' | 'dark' });
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${state.name}.png` });
     }
