@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Text, TextInput } from '../../../components/controls';
+import { InputTouchOverlay, Text, TextInput } from '../../../components/controls';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import type { ToolField } from './useToolField';
 
@@ -59,6 +59,7 @@ export function NumberCell({
         size={fontSize}
         style={[styles.input, { textAlign: align }]}
       />
+      {!isFocused && <InputTouchOverlay />}
     </Pressable>
   );
 }

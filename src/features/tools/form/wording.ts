@@ -1,9 +1,14 @@
 import {
+  formatEquationResult,
+  formatValueWithRelation,
+} from '../../../components/numbers/valueText';
+import {
   formatInteger,
   formatPercent,
   formatSignificant,
   formatValue,
   toRational,
+  toValue,
   type FormatOptions,
   type Numeric,
 } from '../../../engine';
@@ -28,8 +33,7 @@ export function formatInput(value: Numeric, options: FormatOptions): string {
 
 /** Returns "= 0.15", or "≈ 0.3333" when value is rounded. */
 export function formatEquality(value: Numeric, options: FormatOptions): string {
-  const { text, isRounded } = formatValue(value, options);
-  return `${isRounded ? '≈' : '='} ${text}`;
+  return formatEquationResult(toValue(value), options);
 }
 
 /** Two decimals at most, except for a nonzero percentage that would then read as 0%. */
@@ -56,6 +60,5 @@ export function formatPercentEquality(percent: Numeric, options: FormatOptions):
 
 /** Returns "0.15", or "≈ 0.3333" when value is rounded. */
 export function formatApproximation(value: Numeric, options: FormatOptions): string {
-  const { text, isRounded } = formatValue(value, options);
-  return isRounded ? `≈ ${text}` : text;
+  return formatValueWithRelation(toValue(value), options);
 }

@@ -34,13 +34,19 @@ function useColumnCount(): number {
 export function ToolsScreen(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { screenMargin } = useLayout();
-  const cellWidth = `${100 / useColumnCount()}%` as const;
+  const { isLandscape, screenMargin } = useLayout();
+  // Rounded down, or the cells of a row add up to more than 100% in Yoga's float32 and wrap.
+  const cellWidth = `${Math.floor(10_000 / useColumnCount()) / 100}%` as const;
   const openTool = useOpenTool();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingRight: insets.right }]}>
-      <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal: screenMargin }]}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          { paddingHorizontal: screenMargin, paddingBottom: isLandscape ? insets.bottom : 0 },
+        ]}
+      >
         <Text role="heading" variant="titleLarge" style={styles.title}>
           Tools
         </Text>

@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  value: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  value: { flexShrink: 1, marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 });

@@ -3,8 +3,10 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Icon, Text } from '../../../components/controls';
+import { toAsciiMinus } from '../../../components/numbers/clipboardText';
 import { useCopyText } from '../../../components/structure';
 import { StatisticRow } from '../../../components/tools/StatisticRow';
+import { useFormatOptions } from '../../../state/settings/useSettings';
 import {
   createThemedStyles,
   MAX_DISPLAY_SCALE,
@@ -47,6 +49,13 @@ function describeResult(caption: string, { text, unit, isRounded }: ToolResult<T
   return [`${caption}:`, isRounded && 'about', text, unit].filter(Boolean).join(' ');
 }
 
+/** A result that is one number loses its grouping, so that other apps can read it. */
+function toClipboardText(text: string, groupSeparator: string): string {
+  const isNumber = /^−?\d+(?:[., \u00a0\u202f]\d+)*%?$/.test(text);
+  const ungroupedText = text.replace(/\s/g, '').replaceAll(groupSeparator, '');
+  return toAsciiMinus(isNumber ? ungroupedText : text);
+}
+
 /** Announces the result once typing pauses. */
 export function useResultAnnouncement({ caption, result }: ToolEvaluation<ToolId>): void {
   const description = result && describeResult(caption, result);
@@ -73,13 +82,13 @@ function CopyTarget({
 }: CopyTargetProps): ReactNode {
   const styles = useStyles();
   const copyText = useCopyText();
+  const { groupSeparator } = useFormatOptions();
   if (!result) return <View style={style}>{children}</View>;
   return (
     <Pressable
       role="button"
       aria-label={`${describeResult(caption, result)}. Copy`}
-      // Other apps read only the ASCII minus sign.
-      onPress={() => copyText(result.text.replaceAll('−', '-'))}
+      onPress={() => copyText(toClipboardText(result.text, groupSeparator))}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     >
       {children}

@@ -135,13 +135,13 @@ describe('Reset', () => {
   });
 });
 
-it('copies the result when it is pressed', async () => {
+it('copies the result without grouping when it is pressed', async () => {
   const { user, services } = await renderApp({ route });
-  fillFields({ Bill: '86' });
+  fillFields({ Bill: '8600' });
 
-  await user.press(getResult('Each of 2 pays: 49.45'));
+  await user.press(getResult('Each of 2 pays: 4,945.00'));
 
-  expect(await services.clipboard.readText()).toBe('49.45');
+  expect(await services.clipboard.readText()).toBe('4945.00');
 });
 
 it('keeps the inputs after leaving the tool', async () => {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '../../../components/structure';
 import { sizes, useLayout } from '../../../theme';
 import { TOOLBAR_HEIGHT } from './KeyboardToolbar';
 
@@ -20,7 +20,7 @@ interface HeaderCollapse {
 export function useHeaderCollapse(): HeaderCollapse {
   const { height, isLandscape, screenMargin } = useLayout();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const [expandedHeight, setExpandedHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
 

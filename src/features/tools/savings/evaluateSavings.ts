@@ -117,7 +117,10 @@ function evaluatePlan(inputs: Inputs, form: FormReader, options: FormatOptions):
   const time = formatYears(plan.years, options);
   const rate = `${formatInput(plan.annualRatePercent, options)}%`;
   const contributionRow = { label: 'You put in', value: formatMoney(contributions, options) };
-  const interestRow = { label: 'Interest earned', value: formatMoney(interest, options) };
+  const interestRow = {
+    label: goal ? 'Interest' : 'Interest earned',
+    value: formatMoney(interest, options),
+  };
   const deposits = plan.depositPerPeriod.isZero()
     ? ''
     : ` + ${formatInput(plan.depositPerPeriod, options)} a ${period}`;
@@ -139,7 +142,7 @@ function evaluatePlan(inputs: Inputs, form: FormReader, options: FormatOptions):
         { ...contributionRow, swatch: 'accent' },
         { ...interestRow, swatch: 'chartMuted' },
         // The deposit rounds to cents, so the balance can differ slightly from the goal.
-        ...(goal ? [{ label: 'Final balance', value: formatMoney(futureValue, options) }] : []),
+        ...(goal ? [{ label: 'Balance', value: formatMoney(futureValue, options) }] : []),
       ],
       plan,
       record: {
