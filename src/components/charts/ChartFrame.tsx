@@ -18,7 +18,7 @@ export function ChartFrame({ summary, children, ...viewProps }: ChartFrameProps)
   return (
     <View
       accessible
-      role="img"
+      accessibilityRole="image"
       aria-label={summary}
       onLayout={({ nativeEvent: { layout } }) =>
         setSize({ width: layout.width, height: layout.height })

@@ -48,7 +48,7 @@ export function StackedBarChart({ style, ...props }: StackedBarChartProps): Reac
   return (
     <ChartFrame
       summary={summary}
-      role="slider"
+      accessibilityRole="adjustable"
       aria-valuetext={hasSelection ? describeBar(selectedIndex).join(', ') : undefined}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) => {

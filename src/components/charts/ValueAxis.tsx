@@ -15,7 +15,7 @@ const SIGNIFICANT_DIGIT_COUNT = 3;
 const MAGNITUDE_SUFFIXES = ['', 'k', 'M', 'B', 'T'];
 
 /** The plot of a chart with value labels at its right and category labels beneath. */
-export interface PlotArea {
+interface PlotArea {
   width: number;
   bottom: number;
   /** The vertical center of the category labels. */

@@ -1,15 +1,20 @@
 import fc from 'fast-check';
 
 import { readCases } from '../../../test/readCases';
-import { evaluateBitwiseExpression } from './evaluate';
+import { evaluateBitwiseTokens } from './evaluate';
 import { applyBinaryOperation, formatInt64, isBitSet, parseInt64, toggleBit } from './int64';
 import { formatBitwiseExpression, tokenizeBitwiseExpression } from './tokens';
 
 const SEEDED = { seed: 1, numRuns: 300 };
 const int64 = fc.bigInt({ min: -(2n ** 63n), max: 2n ** 63n - 1n });
 const numberBase = fc.constantFrom(2, 8, 10, 16);
-const evaluateToDecimal = (source, base = 10) =>
-  String(evaluateBitwiseExpression(source, base).value);
+
+function evaluateSource(source, base) {
+  const tokenized = tokenizeBitwiseExpression(source, base);
+  return tokenized.ok ? evaluateBitwiseTokens(tokenized.tokens) : tokenized;
+}
+
+const evaluateToDecimal = (source, base = 10) => String(evaluateSource(source, base).value);
 
 describe('64-bit integers', () => {
   it.each(readCases('tools').filter((row) => row.tool === 'programmer'))(
@@ -44,7 +49,7 @@ describe('64-bit integers', () => {
   });
 });
 
-describe('evaluateBitwiseExpression', () => {
+describe('bitwise expressions', () => {
   it.each([
     ['1 << 64', '0'],
     ['1 << 9223372036854775807', '0'],
@@ -97,7 +102,7 @@ describe('evaluateBitwiseExpression', () => {
     ['1 )', 10, 'syntax_error'],
     ['('.repeat(201), 10, 'too_long'],
   ])('rejects %s in base %i with %s', (source, base, code) => {
-    expect(evaluateBitwiseExpression(source, base)).toMatchObject({ ok: false, code });
+    expect(evaluateSource(source, base)).toMatchObject({ ok: false, code });
   });
 });
 

@@ -9,14 +9,8 @@
  *   ×  ÷  mod
  *   operand = number | "(" expression [")"] | ("NOT" | "−") operand
  */
-import {
-  applyBinaryOperation,
-  wrapToInt64,
-  type BinaryOperation,
-  type Int64Result,
-  type NumberBase,
-} from './int64';
-import { tokenizeBitwiseExpression, type BitwiseToken } from './tokens';
+import { applyBinaryOperation, wrapToInt64, type BinaryOperation, type Int64Result } from './int64';
+import type { BitwiseToken } from './tokens';
 
 const PRECEDENCE: Record<BinaryOperation, number> = {
   or: 1,
@@ -71,10 +65,4 @@ export function evaluateBitwiseTokens(tokens: readonly BitwiseToken[]): Int64Res
 
   const result = evaluateOperations(0);
   return result.ok && index < tokens.length ? { ok: false, code: 'syntax_error' } : result;
-}
-
-/** Evaluates source in 64-bit two's complement. Literals without a prefix are in base. */
-export function evaluateBitwiseExpression(source: string, base: NumberBase): Int64Result {
-  const tokenized = tokenizeBitwiseExpression(source, base);
-  return tokenized.ok ? evaluateBitwiseTokens(tokenized.tokens) : tokenized;
 }

@@ -15,7 +15,7 @@ export type BinaryOperation =
   | 'shift_right_arithmetic'
   | 'shift_right_logical';
 
-export type Int64ErrorCode =
+type Int64ErrorCode =
   | 'invalid_digit'
   | 'out_of_range'
   | 'division_by_zero'

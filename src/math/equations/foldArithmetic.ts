@@ -26,7 +26,7 @@ export interface Coefficient {
 }
 
 /** term is null when the expression is valid but outside the algebra. */
-export type FoldResult<Term> = { ok: true; term: Term | null } | { ok: false; error: EngineError };
+type FoldResult<Term> = { ok: true; term: Term | null } | { ok: false; error: EngineError };
 
 const MAX_EXPONENT = 12;
 const MAX_CONSTANT_MAGNITUDE = 1e300;

@@ -13,7 +13,7 @@ export type FormulaError =
   | { code: 'too_many_unknowns'; variableNames: string[] }
   | { code: 'missing_equals' | 'extra_equals' | 'no_unknown' | 'not_linear' };
 
-export type ParsedFormula = { ok: true; node: ExpressionNode } | { ok: false; error: FormulaError };
+type ParsedFormula = { ok: true; node: ExpressionNode } | { ok: false; error: FormulaError };
 
 const FUNCTION_NAMES = FUNCTION_DEFINITIONS.map(({ name }) => name);
 /** Shorter words before a parenthesis are products, as in xy(x + 1). */

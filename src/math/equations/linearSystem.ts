@@ -18,9 +18,9 @@ import {
 import { parseEquation, selectUnknowns, type FormulaError } from './formula';
 
 /** One row an equation: a coefficient for each unknown, then the right-hand side. */
-export type AugmentedMatrix = Coefficient[][];
+type AugmentedMatrix = Coefficient[][];
 
-export type LinearSystemOutcome =
+type LinearSystemOutcome =
   | { status: 'solved'; values: Rational[]; isApproximate: boolean }
   | { status: 'no_unique_solution'; reason: 'inconsistent' | 'dependent' };
 

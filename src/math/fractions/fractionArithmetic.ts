@@ -8,7 +8,7 @@ export interface WrittenFraction {
   denominator: bigint;
 }
 
-export interface FractionWorking {
+interface FractionWorking {
   /** Over the common denominator for add and subtract; with right inverted for divide. */
   left: WrittenFraction;
   right: WrittenFraction;

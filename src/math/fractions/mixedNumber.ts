@@ -1,7 +1,7 @@
 import { Rational } from '../../engine';
 
 /** The sign applies to the whole sum: -1 1/2 is -(1 + 1/2). */
-export interface MixedNumber {
+interface MixedNumber {
   isNegative: boolean;
   whole: bigint;
   numerator: bigint;

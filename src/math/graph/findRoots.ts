@@ -64,7 +64,7 @@ function findNeighborCandidates(
 }
 
 /** Samples evaluate at the ascending xs, with discontinuities located to full precision. */
-export function sampleForRoots(evaluate: FloatFunction, xs: readonly number[]): CurveSegment[] {
+function sampleForRoots(evaluate: FloatFunction, xs: readonly number[]): CurveSegment[] {
   return sampleCurve(evaluate, xs, { bisectionCount: FULL_BISECTION_COUNT, minJump: MIN_JUMP });
 }
 

@@ -25,7 +25,7 @@ export interface RealFunction {
   isExactRoot: (x: number) => boolean;
 }
 
-export type CompiledFunction =
+type CompiledFunction =
   { ok: true; realFunction: RealFunction } | { ok: false; error: EngineError };
 
 const LOG_DIGIT_COUNT = 15;

@@ -7,7 +7,7 @@ export interface CurveSegment {
   ys: number[];
 }
 
-export interface SamplingOptions {
+interface SamplingOptions {
   /** How often an interval is halved to locate a pole, a jump or a domain edge. */
   bisectionCount: number;
   /** A change in y below this is never examined for a jump. */

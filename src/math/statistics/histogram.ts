@@ -1,7 +1,7 @@
 import { Rational } from '../../engine';
 import type { SortedSample } from './sortedSample';
 
-export interface HistogramBins {
+interface HistogramBins {
   /** One more than counts. A bin includes its lower edge and excludes its upper edge. */
   edges: Rational[];
   counts: number[];

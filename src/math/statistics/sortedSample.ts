@@ -26,12 +26,15 @@ function sortInDoubles(values: readonly Rational[]): SortedSample | null {
     if (scale > Number.MAX_SAFE_INTEGER) return null;
   }
 
-  const scaled = values.map(
-    (value) => Number(value.numerator) * (scale / Number(value.denominator)),
-  );
-  if (!scaled.every(Number.isSafeInteger)) return null;
+  const scaled = new Float64Array(values.length);
+  for (let index = 0; index < values.length; index += 1) {
+    const { numerator, denominator } = values[index];
+    scaled[index] = Number(numerator) * (scale / Number(denominator));
+  }
+  scaled.sort();
+  if (![scaled[0], scaled[scaled.length - 1]].every(Number.isSafeInteger)) return null;
   const integers: bigint[] = [];
-  new Float64Array(scaled).sort().forEach((integer) => integers.push(BigInt(integer)));
+  for (let index = 0; index < scaled.length; index += 1) integers.push(BigInt(scaled[index]));
   return { integers, scale: BigInt(scale) };
 }
 

@@ -75,3 +75,12 @@ it('offers no save for a singular system', async () => {
   expect(screen.getByText('No unique solution')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save to history' })).toBeDisabled();
 });
+
+it('saves the result to history', async () => {
+  const { user } = await renderApp({ route });
+  fillFields({ Equation: 'x^2+x+1=0' });
+
+  await pressButton(user, 'Save to history');
+
+  expect(await screen.findByRole('button', { name: 'Saved to history' })).toBeOnTheScreen();
+});

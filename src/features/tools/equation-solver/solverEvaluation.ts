@@ -20,7 +20,7 @@ export interface SolutionChart {
   summary: string;
 }
 
-export interface SolverDetails {
+interface SolverDetails {
   /** Empty when the result is a statement, such as "No solution". */
   lines: SolutionLine[];
   chart: SolutionChart | null;

@@ -45,3 +45,12 @@ it('refuses a denominator of 0', async () => {
 
   expect(screen.getByText('Enter a denominator other than 0.')).toBeOnTheScreen();
 });
+
+it('saves the result to history', async () => {
+  const { user } = await renderApp({ route });
+  fillFields(OPERANDS);
+
+  await pressButton(user, 'Save to history');
+
+  expect(await screen.findByRole('button', { name: 'Saved to history' })).toBeOnTheScreen();
+});

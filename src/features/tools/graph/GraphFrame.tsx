@@ -1,11 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge, IconButton, Text } from '../../../components/controls';
-import { navigateBack, NavigationBar } from '../../../components/structure';
+import { navigateBack, NavigationBar, useKeyboardHeight } from '../../../components/structure';
 import type { PlotSize } from '../../../math/graph/viewport';
 import { useToolInputs } from '../../../state/tool-inputs/useToolInputs';
 import { createThemedStyles, sizes, spacing, useLayout } from '../../../theme';
@@ -52,7 +51,7 @@ export function GraphFrame({ save, plot, onResizePlot, children }: GraphFramePro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isLandscape, isCompact, panelRadius } = useLayout();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const title = getToolTitle('graph');
 
   const formHeight = isCompact ? COMPACT_EDITING_FORM_HEIGHT : EDITING_FORM_HEIGHT;

@@ -136,7 +136,8 @@ export function GraphPlot(props: GraphPlotProps): ReactNode {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // Unlike role="slider", this gives VoiceOver its swipe up and down.
+        accessibilityRole="adjustable"
         aria-label={summary}
         aria-valuetext={shownCursor?.tooltipParts.join(', ')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

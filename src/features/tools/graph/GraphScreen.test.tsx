@@ -16,13 +16,13 @@ async function renderGraph(texts) {
 }
 
 function performAction(actionName) {
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 it('summarizes the graph for screen readers', async () => {
   await renderGraph(['x^2-2', 'x']);
 
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     'Graph of y₁ = x² − 2; y₂ = x, from x = −5.57 to 5.57. 2 roots, 2 intersections.',
   );
 });
@@ -33,7 +33,7 @@ it('moves the cursor to a root that is chosen from the list', async () => {
 
   await pressButton(user, 'Root, x = 1.4142135624');
 
-  expect(screen.getByRole('slider', { includeHiddenElements: true })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { includeHiddenElements: true })).toHaveAccessibilityValue({
     text: 'Root, x = 1.4142135624',
   });
 });
@@ -44,7 +44,7 @@ it('traces with the increment action', async () => {
   performAction('increment');
   performAction('increment');
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'x = 0.5, y = −1.75' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'x = 0.5, y = −1.75' });
 });
 
 it('searches the wider view after zooming out', async () => {
@@ -52,7 +52,7 @@ it('searches the wider view after zooming out', async () => {
 
   await pressButton(user, 'Zoom out');
 
-  expect(screen.getByRole('slider')).toHaveAccessibleName(/to 11.14. 1 root\.$/);
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(/to 11.14. 1 root\.$/);
 });
 
 it('leaves a hidden function out of the graph', async () => {
@@ -60,14 +60,16 @@ it('leaves a hidden function out of the graph', async () => {
 
   await pressButton(user, 'Hide function 2');
 
-  expect(screen.getByRole('slider')).toHaveAccessibleName(/^Graph of y₁ = x² − 2, .* 2 roots\.$/);
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
+    /^Graph of y₁ = x² − 2, .* 2 roots\.$/,
+  );
 });
 
 it('keeps plotting beside an invalid function, and suggests its spelling', async () => {
   await renderGraph(['x^2-2', '3 sine(x)']);
 
   expect(screen.getByText('“sine” isn’t a function. Did you mean sin?')).toBeOnTheScreen();
-  expect(screen.getByRole('slider')).toHaveAccessibleName(/^Graph of y₁ = x² − 2,/);
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(/^Graph of y₁ = x² − 2,/);
 });
 
 it('restores a removed function on undo', async () => {
@@ -83,4 +85,12 @@ it('offers no sixth function', async () => {
   await renderGraph(['1', '2', '3', '4', '5']);
 
   expect(screen.queryByRole('button', { name: 'Add function' })).not.toBeOnTheScreen();
+});
+
+it('saves the result to history', async () => {
+  const user = await renderGraph(['x^2-2', 'x']);
+
+  await pressButton(user, 'Save to history');
+
+  expect(await screen.findByRole('button', { name: 'Saved to history' })).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text } from '../../../components/controls';
+import { removeGrouping, toAsciiMinus } from '../../../components/numbers/clipboardText';
 import {
   BottomSheet,
   ListGroup,
@@ -47,10 +48,9 @@ export function MarkerSheet({
 
   function copyMarker({ x, y, otherIndex }: GraphMarker): void {
     const coordinates = (otherIndex === null ? [x] : [x, y]).map((value) =>
-      formatCoordinate(value, options),
+      formatCoordinate(value, removeGrouping(options)),
     );
-    // Other apps read only the ASCII minus sign.
-    copyText(coordinates.join('\t').replaceAll('−', '-'));
+    copyText(toAsciiMinus(coordinates.join('\t')));
   }
 
   return (

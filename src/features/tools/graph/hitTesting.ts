@@ -34,7 +34,7 @@ function measureDistanceToSegment(point: Point, start: Point, end: Point): numbe
   return Math.hypot(start.x + fraction * deltaX - point.x, start.y + fraction * deltaY - point.y);
 }
 
-export interface ProjectedCurve {
+interface ProjectedCurve {
   plotted: PlottedFunction;
   polylines: Point[][];
 }

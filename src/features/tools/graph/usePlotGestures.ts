@@ -11,7 +11,7 @@ import {
 
 const PAN_ACTIVATION_DISTANCE = 4;
 
-export interface LiveViewport {
+interface LiveViewport {
   /** The viewport under the fingers during a gesture, and otherwise the stored one. */
   viewport: Viewport;
   move: (transform: (viewport: Viewport) => Viewport) => void;

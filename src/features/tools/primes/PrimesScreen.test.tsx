@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '../../../../test/renderApp';
+import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
 import { fillFields, getResult } from '../../../../test/toolActions';
 
 const route = '/tools/primes';
@@ -21,4 +21,13 @@ it('says which numbers are allowed', async () => {
   fillFields({ 'Whole number': '2.5' });
 
   expect(screen.getByText('Enter a whole number from 1 to 2⁶⁴.')).toBeOnTheScreen();
+});
+
+it('saves the result to history', async () => {
+  const { user } = await renderApp({ route });
+  fillFields({ 'Whole number': '360' });
+
+  await pressButton(user, 'Save to history');
+
+  expect(await screen.findByRole('button', { name: 'Saved to history' })).toBeOnTheScreen();
 });

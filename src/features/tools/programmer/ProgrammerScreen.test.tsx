@@ -91,3 +91,12 @@ it('names the invalid digit of pasted text', async () => {
 
   expect(await screen.findByText('“G” isn’t a decimal digit')).toBeOnTheScreen();
 });
+
+it('saves the result to history', async () => {
+  const { user } = await renderApp({ route });
+  await pressKeys(user, '1+2');
+
+  await pressButton(user, 'Save to history');
+
+  expect(await screen.findByRole('button', { name: 'Saved to history' })).toBeOnTheScreen();
+});

@@ -20,7 +20,7 @@ it('describes the histogram to screen readers', async () => {
   fillFields({ Values: '1 2 2' });
 
   expect(
-    screen.getByRole('img', {
+    screen.getByRole('image', {
       name: 'Histogram: 1 value from 1 to under 2; 2 values from 2 to under 3.',
     }),
   ).toBeOnTheScreen();
@@ -60,4 +60,13 @@ it('opens a long list for editing only on request', async () => {
   await pressButton(user, 'Edit');
 
   expect(getField('Values')).toHaveDisplayValue(column);
+});
+
+it('saves the result to history', async () => {
+  const { user } = await renderApp({ route });
+  fillFields({ Values: '1 2 4' });
+
+  await pressButton(user, 'Save to history');
+
+  expect(await screen.findByRole('button', { name: 'Saved to history' })).toBeOnTheScreen();
 });
