@@ -33,7 +33,7 @@ export interface PricedItem {
   unit: Unit | null;
 }
 
-export type UnitPriceComparison =
+type UnitPriceComparison =
   | {
       ok: true;
       /** The unit that unitPrices are quoted in; null for a plain count. */

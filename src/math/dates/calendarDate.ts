@@ -1,7 +1,7 @@
 /** A proleptic Gregorian date as YYYY-MM-DD. Dates sort as text. */
 export type CalendarDate = string;
 
-export interface DateParts {
+interface DateParts {
   year: number;
   /** 1 to 12. */
   month: number;

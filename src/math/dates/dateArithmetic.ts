@@ -15,7 +15,7 @@ const WEEKDAYS_PER_WEEK = 5;
 export type DateUnit = 'days' | 'weekdays' | 'weeks' | 'months' | 'years';
 
 /** The span from the earlier date to the later one, which is excluded. No field is negative. */
-export interface DateDifference {
+interface DateDifference {
   /** True when the end date precedes the start date. */
   isReversed: boolean;
   totalDays: number;

@@ -14,9 +14,4 @@ export {
   WEEKDAY_NAMES,
   type CalendarDate,
 } from './calendarDate';
-export {
-  addToDate,
-  calculateDateDifference,
-  type DateDifference,
-  type DateUnit,
-} from './dateArithmetic';
+export { addToDate, calculateDateDifference, type DateUnit } from './dateArithmetic';

@@ -2,7 +2,6 @@ export { MONTHS_PER_YEAR } from '../dates/calendarDate';
 export {
   calculateAffordablePrincipal,
   calculateLoanSchedule,
-  calculateMonthlyPayment,
   calculatePayoffSchedule,
   MAX_LOAN_YEARS,
   type LoanSchedule,
@@ -35,6 +34,5 @@ export {
   PERIODS_PER_YEAR,
   sampleSavings,
   type SavingsPlan,
-  type SavingsPoint,
 } from './savings';
-export { calculateTipSplit, MAX_PEOPLE_COUNT, type TipSplit } from './tip';
+export { calculateTipSplit, MAX_PEOPLE_COUNT } from './tip';

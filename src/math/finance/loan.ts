@@ -51,7 +51,7 @@ function calculateLoanFactors(annualRatePercent: Rational, monthCount: number): 
 }
 
 /** P·r / (1 − (1 + r)^−n), rounded to cents. */
-export function calculateMonthlyPayment({
+function calculateMonthlyPayment({
   principal,
   annualRatePercent,
   monthCount,

@@ -5,13 +5,13 @@ import { applyPercentChange, calculatePercentage, reversePercentChange } from '.
 // Each price rounds to cents once, and the tax, discount or profit is a difference of rounded
 // prices, so the parts always add up.
 
-export interface TaxBreakdown {
+interface TaxBreakdown {
   netPrice: Rational;
   tax: Rational;
   grossPrice: Rational;
 }
 
-export interface DiscountBreakdown {
+interface DiscountBreakdown {
   originalPrice: Rational;
   discount: Rational;
   /** After the discount and before tax. */
@@ -20,7 +20,7 @@ export interface DiscountBreakdown {
   finalPrice: Rational;
 }
 
-export interface MarginBreakdown {
+interface MarginBreakdown {
   cost: Rational;
   price: Rational;
   profit: Rational;

@@ -32,14 +32,14 @@ export interface SavingsPlan extends CompoundingTerms {
   depositPerPeriod: Rational;
 }
 
-export interface SavingsResult {
+interface SavingsResult {
   futureValue: Rational;
   /** The principal and all deposits. */
   contributions: Rational;
   interest: Rational;
 }
 
-export interface SavingsPoint {
+interface SavingsPoint {
   year: number;
   balance: number;
   contributions: number;

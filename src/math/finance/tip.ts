@@ -12,7 +12,7 @@ interface TipSplitInput {
   roundsUp?: boolean;
 }
 
-export interface TipSplit {
+interface TipSplit {
   tip: Rational;
   total: Rational;
   /** Largest first. They sum to total. */

@@ -45,7 +45,7 @@ export function splitCompoundValue(
   return { major, minor: totalMinor.subtract(major.multiply(minorPerMajor)) };
 }
 
-export interface MeasurementText {
+interface MeasurementText {
   numberText: string;
   unit: Unit;
 }

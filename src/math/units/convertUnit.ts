@@ -3,8 +3,7 @@ import type { Unit } from './unit';
 
 export type ConversionErrorCode = 'incompatible_units' | 'below_absolute_zero' | 'not_positive';
 
-export type ConversionResult =
-  { ok: true; value: Value } | { ok: false; code: ConversionErrorCode };
+type ConversionResult = { ok: true; value: Value } | { ok: false; code: ConversionErrorCode };
 
 /** An amount of one unit, such as the "5 ft" of "5 ft 11 in". */
 export interface Measurement {

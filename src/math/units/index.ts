@@ -1,6 +1,6 @@
 export { UNIT_CATEGORIES, type Unit, type UnitCategory } from './unit';
 export { findUnits, getUnitsBySpelling, normalizeUnitName, searchUnits } from './unitLookup';
-export { getCategoryUnits, getUnit, isUnitId, UNITS } from './unitTable';
+export { getCategoryUnits, getUnit, isUnitId } from './unitTable';
 export { getMinorUnit, splitCompoundValue, splitMeasurementText } from './compoundUnits';
 export {
   convertMeasurements,

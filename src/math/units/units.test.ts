@@ -12,8 +12,8 @@ import {
   splitCompoundValue,
   splitMeasurementText,
   UNIT_CATEGORIES,
-  UNITS,
 } from '.';
+import { UNITS } from './unitTable';
 
 function convertText(valueText, fromId, toId) {
   return convertUnit(Rational.parse(valueText), getUnit(fromId), getUnit(toId));
