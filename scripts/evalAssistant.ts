@@ -1,10 +1,12 @@
-// npm run eval:assistant -- CASES... [--output FILE] [--model DIRECTORY] [--failures]
+// npm run eval:assistant -- CASES... [--output FILE] [--model DIRECTORY] [--failures] [--record]
+// --failures prints each wrong answer. --record writes the scores into the model card.
 import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { LOW_CONFIDENCE_THRESHOLD } from '../src/assistant/interpretation';
 import { runAskCase, type AskCase, type CaseResult } from './assistant/askCase';
-import { createNodeAssistant } from './assistant/createNodeAssistant';
+import { BUNDLED_MODEL_DIRECTORY, createNodeAssistant } from './assistant/createNodeAssistant';
 
 const DEFAULT_CASES_PATH = 'test/cases/ask-everyday.jsonl';
 
@@ -29,26 +31,36 @@ function printFailure({ askCase, interpretation, values }: CaseResult): void {
   );
 }
 
-function printScores(results: readonly CaseResult[]): void {
+function printTopicScores(results: readonly CaseResult[]): void {
   for (const topic of new Set(results.map(({ askCase }) => askCase.topic))) {
     const topicResults = results.filter(({ askCase }) => askCase.topic === topic);
     console.log(`  ${topic}: ${formatShare(topicResults, (result) => result.isCorrect)}`);
   }
+}
+
+function summarizeResults(results: readonly CaseResult[]): Record<string, string> {
   const mustDecline = results.filter(({ askCase }) => askCase.expectedAnswers === null);
   const confident = results.filter(
     ({ values, interpretation }) =>
       values !== null && interpretation.confidence >= LOW_CONFIDENCE_THRESHOLD,
   );
-  console.log(
-    `First interpretation correct: ${formatShare(results, (result) => result.isCorrect)}`,
-  );
-  console.log(`Correct within three: ${formatShare(results, (result) => result.isAnyCorrect)}`);
-  console.log(
-    `Must-decline rows declined: ${formatShare(mustDecline, (result) => result.isCorrect)}`,
-  );
-  console.log(
-    `Wrong among confident answers: ${formatShare(confident, (result) => !result.isCorrect)}`,
-  );
+  return {
+    'First interpretation correct': formatShare(results, (result) => result.isCorrect),
+    'Correct within three': formatShare(results, (result) => result.isAnyCorrect),
+    'Must-decline rows declined': formatShare(mustDecline, (result) => result.isCorrect),
+    'Wrong among confident answers': formatShare(confident, (result) => !result.isCorrect),
+  };
+}
+
+function recordScores(
+  modelDirectory: string,
+  casesPath: string,
+  summary: Record<string, string>,
+): void {
+  const cardPath = path.join(modelDirectory, 'modelCard.json');
+  const card = JSON.parse(readFileSync(cardPath, 'utf8'));
+  const scores = { ...card.scores, [path.parse(casesPath).name]: summary };
+  writeFileSync(cardPath, `${JSON.stringify({ ...card, scores }, null, 2)}\n`);
 }
 
 function formatOutputLine({ askCase, values, interpretation, alternatives }: CaseResult): string {
@@ -59,8 +71,9 @@ async function evaluateAssistant(): Promise<void> {
   const { values: options, positionals } = parseArgs({
     options: {
       output: { type: 'string' },
-      model: { type: 'string' },
+      model: { type: 'string', default: BUNDLED_MODEL_DIRECTORY },
       failures: { type: 'boolean' },
+      record: { type: 'boolean' },
     },
     allowPositionals: true,
   });
@@ -73,7 +86,10 @@ async function evaluateAssistant(): Promise<void> {
     }
     console.log(`\n${casesPath}`);
     if (options.failures) results.filter((result) => !result.isCorrect).forEach(printFailure);
-    printScores(results);
+    printTopicScores(results);
+    const summary = summarizeResults(results);
+    for (const [measure, score] of Object.entries(summary)) console.log(`${measure}: ${score}`);
+    if (options.record) recordScores(options.model, casesPath, summary);
     outputLines.push(...results.map(formatOutputLine));
   }
   if (options.output !== undefined) writeFileSync(options.output, outputLines.join(''));

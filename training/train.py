@@ -138,8 +138,8 @@ def train_network(arguments: argparse.Namespace) -> None:
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--directory", type=Path, default=Path(__file__).parent / "output")
-    parser.add_argument("--examples", type=int, default=3_000_000, help="total, resumed included")
-    parser.add_argument("--decay-examples", type=int, default=900_000)
+    parser.add_argument("--examples", type=int, default=1_900_000, help="total, resumed included")
+    parser.add_argument("--decay-examples", type=int, default=500_000)
     parser.add_argument("--workers", type=int, default=2, help="1 makes a run reproducible")
     parser.add_argument("--seed", type=int, default=1)
     return parser.parse_args()

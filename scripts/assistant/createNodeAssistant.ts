@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 
 import type { Assistant, QuestionContext } from '../../src/assistant/assistant';

@@ -40,6 +40,7 @@ export const PROSE_NOISE: NoiseRates = {
 const TYPO_RATE_PER_WORD = 0.18;
 const MIN_TYPO_WORD_LENGTH = 4;
 const OPTIONAL_COMMA_RATE = 0.15;
+const OMITTED_SUBJECT_RATE = 0.65;
 const UPPER_CASE_RATE = 0.015;
 const KEYBOARD_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 const OPTIONAL_WORD_PATTERN = /^(?:the|an?|is|are|was|do|does|did|i|my|will|be|there|it|me|would)$/;
@@ -112,6 +113,13 @@ function listCommaEdits({ question, roles }: TrainingExample, random: Random): E
     .filter((edit) => !roles?.some((role) => isOverlapping(role, edit)));
 }
 
+/** Shortens "she had 5 and she gave 2" to "she had 5 and gave 2". */
+function listSubjectEdits({ question }: TrainingExample, random: Random): Edit[] {
+  return [...question.matchAll(/(?<= (?:and|but) )(?:he|she|I) /g)]
+    .filter(() => random.nextBoolean(OMITTED_SUBJECT_RATE))
+    .map((match) => ({ ...getMatchSpan(match), replacement: '' }));
+}
+
 function listGreetingEdits(question: string, rates: NoiseRates, random: Random): Edit[] {
   const edits: Edit[] = [];
   if (random.nextBoolean(rates.greeting))
@@ -154,12 +162,13 @@ function changeCase(question: string, rates: NoiseRates, random: Random): string
     : text;
 }
 
-/** Returns example as a person might type it. Annotated text changes only in case. */
+/** Returns original as a person might type it. Annotated text changes only in case. */
 export function addNoise(
-  example: TrainingExample,
+  original: TrainingExample,
   rates: NoiseRates,
   random: Random,
 ): TrainingExample {
+  const example = applyEdits(original, listSubjectEdits(original, random));
   const edited = applyEdits(example, [
     ...listWordEdits(example, rates, random),
     ...listCommaEdits(example, random),

@@ -61,7 +61,7 @@ function generateShards(): void {
     options: {
       corpus: { type: 'string' },
       directory: { type: 'string', default: path.join(__dirname, '../output') },
-      shards: { type: 'string', default: '250' },
+      shards: { type: 'string', default: '160' },
       seed: { type: 'string', default: '1' },
     },
   });

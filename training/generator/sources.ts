@@ -2,6 +2,7 @@ import { generateStory } from '../stories/generateStory';
 import { generateTemplateExample } from '../templates/generateTemplateExample';
 import { PHONE_NOISE, PROSE_NOISE, type NoiseRates } from './addNoise';
 import { loadCorpus } from './loadCorpus';
+import { generateScene } from './scenes/generateScene';
 import type { Random } from './template/random';
 import type { TrainingExample } from './trainingExample';
 
@@ -18,16 +19,23 @@ const GENERATED_SOURCES: readonly ExampleSource[] = [
   {
     name: 'templates',
     credit: 'Model-written templates in training/templates',
-    weight: 38,
+    weight: 36,
     noise: PHONE_NOISE,
     sampleExample: (random) => generateTemplateExample(random.nextFloat),
   },
   {
     name: 'stories',
     credit: 'Model-written stories in training/stories',
-    weight: 45,
+    weight: 29,
     noise: PROSE_NOISE,
     sampleExample: (random) => generateStory(random.nextFloat),
+  },
+  {
+    name: 'scenes',
+    credit: 'Model-written scenes in training/generator/scenes',
+    weight: 20,
+    noise: PROSE_NOISE,
+    sampleExample: generateScene,
   },
 ];
 
@@ -37,7 +45,7 @@ function createCorpusSources(corpusDirectory: string): ExampleSource[] {
     {
       name: 'public word problems',
       credit: 'GSM8K (Cobbe et al., 2021; MIT) and DMath (Kim et al., 2023; MIT)',
-      weight: 15,
+      weight: 13,
       noise: PROSE_NOISE,
       sampleExample: (random) => random.pick(wordProblems),
     },

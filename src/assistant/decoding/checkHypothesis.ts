@@ -16,7 +16,8 @@ export interface CheckedHypothesis {
 }
 
 const FAILED_CALCULATION_PLAUSIBILITY = 0.05;
-const MISSING_VALUE_PLAUSIBILITY = 0.3;
+/** Real questions are out of scope more often, and in more ways, than training questions. */
+const DECLINING_PLAUSIBILITY = 4;
 const NEGATIVE_RESULT_PLAUSIBILITY = 0.05;
 const FRACTIONAL_COUNT_PLAUSIBILITY = 0.2;
 const RESULT_KEY_DIGIT_COUNT = 9;
@@ -66,7 +67,11 @@ export async function checkHypothesis(
       confidence: 0,
       ...(conceptId && { conceptId }),
     };
-    return { candidate, resultKey: conceptId ?? intent, plausibility: 1 };
+    return {
+      candidate,
+      resultKey: conceptId ?? intent,
+      plausibility: conceptId === null ? DECLINING_PLAUSIBILITY : 1,
+    };
   }
   const usesAns = entities.some(
     (entity, index) => entity.kind === 'ans' && isUsed(hypothesis, index),
@@ -83,7 +88,7 @@ export async function checkHypothesis(
     return {
       candidate,
       resultKey: `${intent} incomplete`,
-      plausibility: MISSING_VALUE_PLAUSIBILITY,
+      plausibility: 1,
     };
   }
   const result = await computeAnswer(candidate, context);

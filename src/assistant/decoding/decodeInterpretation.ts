@@ -16,9 +16,11 @@ interface RankedCandidate {
 const MAX_CHECKED_COUNT = 10;
 const MAX_ALTERNATIVE_COUNT = 2;
 /** Hypotheses below this share of the best one's weight are not checked. */
-const MIN_RELATIVE_PROBABILITY = 0.0005;
+const MIN_RELATIVE_PROBABILITY = 0.001;
+/** An alternative needs this share of the best candidate's weight. */
+const MIN_ALTERNATIVE_SHARE = 0.002;
 /** The weight of all the readings that the model did not propose. */
-const UNLISTED_WEIGHT = 0.02;
+const UNLISTED_WEIGHT = 0.01;
 /** Above 1, lowers every confidence. Fitted on questions that the generator did not write. */
 const CONFIDENCE_EXPONENT = 2;
 
@@ -58,10 +60,12 @@ export async function decodeInterpretation(
 ): Promise<AiInterpretation> {
   const rankedCandidates = await rankCandidates(input, context);
   const totalWeight = rankedCandidates.reduce((sum, { weight }) => sum + weight, UNLISTED_WEIGHT);
-  const [best = NOT_UNDERSTOOD, ...others] = rankedCandidates.map(({ candidate, weight }) => ({
-    ...candidate,
-    confidence: (weight / totalWeight) ** CONFIDENCE_EXPONENT,
-  }));
+  const [best = NOT_UNDERSTOOD, ...others] = rankedCandidates
+    .filter(({ weight }) => weight >= rankedCandidates[0].weight * MIN_ALTERNATIVE_SHARE)
+    .map(({ candidate, weight }) => ({
+      ...candidate,
+      confidence: (weight / totalWeight) ** CONFIDENCE_EXPONENT,
+    }));
   const alternatives = others
     .filter(({ intent }) => !DECLINING_INTENTS.includes(intent))
     .slice(0, MAX_ALTERNATIVE_COUNT);

@@ -25,23 +25,23 @@ export interface DecodingInput {
 
 export const OUT_OF_SCOPE_INTENT = 'out_of_scope';
 export const DECLINING_INTENTS = [OUT_OF_SCOPE_INTENT, 'needs_live_data'];
-const CONCEPT_COUNT = 3;
+const MIN_CONCEPT_PROBABILITY = 0.45;
 
 function createHypothesis(intent: string, probability: number): Hypothesis {
   return { intent, roles: [], formula: null, conceptId: null, probability };
 }
 
+/** A concept that the library lacks is declined, and never answered with a similar one. */
 function listConcepts({ output, vocabulary }: DecodingInput): Hypothesis[] {
-  return vocabulary.concepts
+  const hypotheses = vocabulary.concepts
     .map((conceptId, index) => ({
-      ...createHypothesis(
-        conceptId === null ? OUT_OF_SCOPE_INTENT : 'explain',
-        Math.exp(output.conceptScores[index]),
-      ),
+      ...createHypothesis('explain', Math.exp(output.conceptScores[index])),
       conceptId,
     }))
-    .sort((first, second) => second.probability - first.probability)
-    .slice(0, CONCEPT_COUNT);
+    .filter(
+      ({ conceptId, probability }) => conceptId !== null && probability >= MIN_CONCEPT_PROBABILITY,
+    );
+  return hypotheses.length > 0 ? hypotheses : [createHypothesis(OUT_OF_SCOPE_INTENT, 1)];
 }
 
 /** The expression decides which entities are used; the role head only labels them. */

@@ -66,6 +66,16 @@ describe('numbers', () => {
     expect(extractValues(question)).toEqual(expected);
   });
 
+  it('joins groups of bits in a base conversion', () => {
+    expect(extractValues('1100 0011 to hex')).toEqual(['11000011']);
+  });
+
+  it('does not read the pronoun "one" as a number', () => {
+    expect(extract('which one is it for each one')).not.toContainEqual(
+      expect.objectContaining({ kind: 'number' }),
+    );
+  });
+
   it('reads a comma as the decimal mark in a decimal-comma locale', () => {
     expect(extractValues('3,75 or 1.250', { decimalSeparator: ',' })).toEqual(['3.75', '1250']);
   });

@@ -11,7 +11,9 @@ import { getMatchSpan, locateText } from './searchText';
 
 const PREFIXED_LITERAL_PATTERN = /\b0(?:x[\da-f]+|b[01]+|o[0-7]+)\b/g;
 const PREFIX_RADIXES: Readonly<Record<string, number>> = { x: 16, b: 2, o: 8 };
-const HEXADECIMAL_CONTEXT_PATTERN = /\bhex|\bbase[ -]?(?:16|sixteen)\b/;
+// The question names the base, or converts to another base and has no other number.
+const HEXADECIMAL_CONTEXT_PATTERN =
+  /\bhex|\bbase[ -]?(?:16|sixteen)\b|^(?!.*\b\d+\b).*\b(?:to|in|into|as) (?:dec|bin|oct)/;
 const HEXADECIMAL_DIGITS_PATTERN = /\b(?!(?:a|add|be|dec)\b)\d*[a-f][\da-f]*\b(?!')/g;
 
 const RADIX_PATTERN =
@@ -26,7 +28,7 @@ const FREQUENCIES: readonly [string, number][] = [
   ['monthly', 12],
   ['quarterly', 4],
   ['(?:semi|bi|half)[- ]?(?:annual(?:ly)?|yearly)', 2],
-  ['ann?ual(?:l?y)?|yearly', 1],
+  ['ann?ual(?:l?y)?|yearly|apy|aer', 1],
 ];
 const FREQUENCY_PATTERN = new RegExp(
   `\\b(?:${FREQUENCIES.map(([source]) => `(${source})`).join('|')})\\b`,

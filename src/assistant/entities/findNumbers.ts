@@ -23,10 +23,13 @@ const START_PATTERN = new RegExp(
 // Digits that belong to a name: m2, ft^3, log2, L/100 km.
 const NAME_DIGITS_PATTERN =
   /(?<=\b(?:[ckm]?m|ft|in|yd|mi)\^?|\d(?:[ckm]?m|ft)\^?)[23](?![\d.x])|(?<=\blog)(?:2|10)(?=[ (])|(?<=(?:\b|\d)(?:l|lit[er]{2}s?) ?(?:\/|per) ?)100(?= ?k)/y;
+const PRONOUN_ONE_PATTERN =
+  /(?<=\b(?:which|each|every|no|other|first|second|third|last|big|bigger|small|smaller|large|larger|cheaper) )one\b(?![ -](?:half|third|quarter|fourth|hundred|thousand|dollar|pound|hour|gallon))/y;
 const ORDINAL_SUFFIX_PATTERN = /(?:st|nd|rd|th)\b/y;
 const ORDINAL_WORD_PATTERN =
   /[a-z]+(?= (?:root|power|prime|percentile)\b)|(?<=\bto the )[a-z]+(?![a-z]| [a-z])/y;
-const PERCENT_PATTERN = /[ -]?(?:%|(?:per ?cent(?:age|s)?|pct|precent|percnt|persent|pecent)\b)/y;
+const PERCENT_PATTERN =
+  /[ -]?(?:%|(?:per ?cent(?:age(?= of| off| points?)|s)?|pct|precent|percnt|persent|pecent)\b)/y;
 const CURRENCY_PREFIX_PATTERN = /([$€£¥₹]) ?$/;
 const CURRENCY_SUFFIX_PATTERN =
   /([$€£¥₹¢])(?!\d)| ([$€£¢])(?! ?\d)|[ -]?(dollars?|dolars?|bucks?|usd|euros?|eur|quid|gbp|yen|rupees?|cents?)\b/y;
@@ -79,6 +82,7 @@ function readNumber(
   word: string,
   hasCurrency: boolean,
 ): Reading | null {
+  if (matchAt(PRONOUN_ONE_PATTERN, text, index)) return null;
   const end = index + word.length;
   const multiplier = MULTIPLIER_WORDS.get(word);
   if (multiplier) return { value: Rational.of(multiplier), end, notation: 'multiplier' };

@@ -2,6 +2,8 @@ const SEPARATED_DIGITS_PATTERN = /\d+(?:[.,]\d+| 000(?!\d))+/g;
 const COMMA_GROUPED_PATTERN = /^[1-9]\d{0,2}(?:(?:,\d{3})+|(?:,\d{2})+,\d{3})(?:\.\d+)?$/;
 const PERIOD_GROUPED_PATTERN = /^[1-9]\d{0,2}(?:\.\d{3})+(?:,\d+)?$/;
 const SINGLE_COMMA_PATTERN = /^\d+,\d+$/;
+const BIT_GROUPS_PATTERN = /\b[01]{4,8}(?: [01]{4,8})+\b/g;
+const CONVERSION_FROM_BINARY_PATTERN = /^(?!.*\b(?:add|sum|x?or|and)\b).*\b(?:bin|hex|dec|oct)/;
 const LIST_WORD_PATTERN = /\b(?:average|avg|mean|median|mode|sum|range|gcd|gcf|hcf|lcm)\b/;
 
 function readAsDecimalComma(digits: string): string {
@@ -13,7 +15,10 @@ function readAsDecimalComma(digits: string): string {
  * separates a list (`5,3,8`). Every index stays the same.
  */
 export function normalizeSeparators(searchText: string, decimalSeparator: '.' | ','): string {
-  return searchText.replace(SEPARATED_DIGITS_PATTERN, (digits: string, index: number) => {
+  const text = CONVERSION_FROM_BINARY_PATTERN.test(searchText)
+    ? searchText.replace(BIT_GROUPS_PATTERN, (bits) => bits.replace(/ /g, '_'))
+    : searchText;
+  return text.replace(SEPARATED_DIGITS_PATTERN, (digits: string, index: number) => {
     const before = searchText.slice(0, index);
     const after = searchText.slice(index + digits.length);
     const hasDecimalComma = decimalSeparator === ',';

@@ -3,7 +3,7 @@ import type { Span } from '../interpretation';
 import type { NumberEntity } from './entity';
 import { joinAlternatives, matchAt } from './searchText';
 
-export type SymbolKind =
+type SymbolKind =
   'number' | 'unknown' | 'function' | 'operator' | 'postfix' | 'open' | 'close' | 'equals';
 
 export interface MathSymbol extends Span {

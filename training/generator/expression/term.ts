@@ -27,7 +27,7 @@ export function findSymbolIndex(text: string, arity: number): number {
   return EXPRESSION_SYMBOLS.findIndex((symbol) => symbol.text === text && symbol.arity === arity);
 }
 
-export function listLeaves(term: Term): Term[] {
+function listLeaves(term: Term): Term[] {
   if (term.type === 'operation') return term.operands.flatMap(listLeaves);
   return 'parts' in term ? term.parts.flatMap((part) => listLeaves(part.term)) : [term];
 }
