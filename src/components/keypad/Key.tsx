@@ -21,7 +21,7 @@ const REPEAT_DELAY_MS = 400;
 /** Half the gap between keys, so that a touch between two keys still reaches one. */
 const HIT_SLOP = 3;
 
-export type KeyVariant = 'digit' | 'function' | 'operator' | 'primary' | 'plain';
+type KeyVariant = 'digit' | 'function' | 'operator' | 'primary' | 'plain';
 
 interface KeyStyle {
   background?: ColorToken;

@@ -22,7 +22,7 @@ const GLYPH_WIDTHS = new Map(
 );
 
 /** Every glyph of JetBrains Mono has this width, in em. */
-export const MONOSPACE_GLYPH_WIDTH = 0.6;
+const MONOSPACE_GLYPH_WIDTH = 0.6;
 
 /** Points left free, because text layout rounds widths up to whole pixels. */
 const ROUNDING_MARGIN = 4;

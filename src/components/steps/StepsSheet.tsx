@@ -71,7 +71,7 @@ function ResultRow({ value }: { value: Value }): ReactNode {
   const formatted = formatValue(value, useFormatOptions());
   const { isCompact } = useLayout();
   return (
-    <View style={styles.resultRow}>
+    <View style={[styles.resultRow, isCompact && styles.compactResultRow]}>
       <Text variant="headline">Result</Text>
       <FinalResult
         formatted={formatted}
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingTop: spacing.xs,
   },
+  compactResultRow: { gap: spacing.sm, paddingHorizontal: spacing.xs },
   resultRow: {
     flexDirection: 'row',
     alignItems: 'center',

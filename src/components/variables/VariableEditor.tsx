@@ -15,7 +15,7 @@ import { useVariableForm, type VariableDraft } from './useVariableForm';
 /** Errors wait for a pause in typing, because "e" is reserved on the way to "energy". */
 const VALIDATION_DELAY_MS = 600;
 
-export interface VariableEditorProps {
+interface VariableEditorProps {
   draft: VariableDraft;
   isOpen: boolean;
   onClose: () => void;

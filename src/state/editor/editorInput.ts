@@ -22,7 +22,7 @@ import {
 } from './editorToken';
 
 export type BinaryOperator = '+' | '-' | '*' | '/' | '^' | 'mod';
-export type PostfixOperator = '%' | '!' | '²' | '³';
+type PostfixOperator = '%' | '!' | '²' | '³';
 
 /** What a key, a list row or a paste adds to the expression. */
 export type EditorInput =

@@ -27,7 +27,7 @@ export interface Calculation {
 }
 
 /** The state that undo and redo restore. */
-export interface EditorSnapshot {
+interface EditorSnapshot {
   draft: Draft;
   ans: string | null;
   /** The result of Equals, until the next edit. */

@@ -1,6 +1,6 @@
 import { tokenizeExpression } from '../../engine';
 
-export type EditorTokenKind =
+type EditorTokenKind =
   /** One character of a number: a digit, "." or "E". */
   | 'numeral'
   | 'operator'

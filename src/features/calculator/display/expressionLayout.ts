@@ -17,7 +17,7 @@ export interface ExpressionLine {
   endIndex: number;
 }
 
-export interface ExpressionLayout {
+interface ExpressionLayout {
   fontSize: number;
   lines: ExpressionLine[];
 }

@@ -66,8 +66,7 @@ function ResultDetails({ value, onClose }: Omit<ResultSheetProps, 'isOpen'>): Re
         <ListRow
           icon={Copy}
           title="Copy"
-          value={plain.text}
-          accessibleName="Copy"
+          subtitle={plain.text}
           onPress={() => copyAndClose(plain.text)}
         />
         {plainDetailedText !== plain.text && (
@@ -81,8 +80,7 @@ function ResultDetails({ value, onClose }: Omit<ResultSheetProps, 'isOpen'>): Re
           <ListRow
             icon={Copy}
             title="Copy exact"
-            value={exactText}
-            accessibleName="Copy exact"
+            subtitle={exactText}
             onPress={() => copyAndClose(exactText)}
           />
         )}

@@ -3,15 +3,13 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Text } from '../../../components/controls';
-import { formatValueWithRelation } from '../../../components/numbers/valueText';
-import { BottomSheet, ListGroup, ListRow, SectionHeader } from '../../../components/structure';
+import { BottomSheet, ListGroup, SectionHeader } from '../../../components/structure';
+import { InsertValueRow } from '../../../components/variables/InsertValueRow';
 import { useVariableEditor } from '../../../components/variables/useVariableEditor';
 import { VariableList } from '../../../components/variables/VariableList';
 import { VariablesEmptyState } from '../../../components/variables/VariablesEmptyState';
-import { deserializeValue } from '../../../engine';
 import { useEditor, useEditorActions } from '../../../state/editor/EditorProvider';
 import { useMemory } from '../../../state/memory/useMemory';
-import { useFormatOptions } from '../../../state/settings/useSettings';
 import { useVariables } from '../../../state/variables/useVariables';
 import { spacing } from '../../../theme';
 
@@ -93,29 +91,18 @@ interface StoredValueRowProps {
 }
 
 function StoredValueRow({ symbol, title, storedText, onPress }: StoredValueRowProps): ReactNode {
-  const valueText = formatValueWithRelation(deserializeValue(storedText), useFormatOptions());
-  return (
-    <ListRow
-      title={title}
-      titleColor="textSecondary"
-      accessibleName={`${title}, ${valueText}`}
-      leading={
-        <Text weight={600} style={styles.symbol}>
-          {symbol}
-        </Text>
-      }
-      value={
-        <Text variant="value" style={styles.value}>
-          {valueText}
-        </Text>
-      }
-      onPress={onPress}
-    />
+  const label = (
+    <>
+      <Text weight={600} style={styles.symbol}>
+        {symbol}
+      </Text>
+      <Text color="textSecondary">{title}</Text>
+    </>
   );
+  return <InsertValueRow name={title} label={label} storedText={storedText} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: spacing.xs },
-  symbol: { minWidth: 34 },
-  value: { flexShrink: 1 },
+  symbol: { minWidth: 38 },
 });

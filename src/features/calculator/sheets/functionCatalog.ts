@@ -11,7 +11,7 @@ export interface FunctionEntry {
   input: EditorInput;
 }
 
-export interface FunctionCategory {
+interface FunctionCategory {
   title: string;
   entries: FunctionEntry[];
 }
