@@ -69,7 +69,7 @@ async function enterXor(page: Page): Promise<void> {
 export const states: ScreenState[] = [
   ...createStates('statistics', {
     scores: fill({ Values: SCORES }),
-    'long-row': fill({ Values: LONG_ROW }),
+    'long-row': (page) => fillFields(page, { Values: LONG_ROW }),
     invalid: fill({ Values: 'apples' }),
   }),
   ...createStates('equation-solver', {

@@ -6,7 +6,7 @@ import { KeyRow } from '../../../components/keypad/KeyRow';
 import { ListGroup } from '../../../components/structure';
 import type { FractionOperation } from '../../../math/fractions/fractionArithmetic';
 import { useFormatOptions } from '../../../state/settings/useSettings';
-import { spacing } from '../../../theme';
+import { spacing, useLayout } from '../../../theme';
 import { useFormulaField } from '../fields/FormulaInput';
 import type { FieldBinding } from '../fields/useToolField';
 import { useTool } from '../form/useTool';
@@ -23,6 +23,10 @@ const MODE_OPTIONS = [
 ] as const;
 const OPERATIONS: FractionOperation[] = ['add', 'subtract', 'multiply', 'divide'];
 const OPERATION_KEY_HEIGHT = 48;
+const STATISTICS_HEIGHT = 40;
+/** A stacked fraction is this much taller than one line. Other results leave the room free. */
+const FRACTION_EXTRA_HEIGHT = 38;
+const COMPACT_FRACTION_EXTRA_HEIGHT = 23;
 const CONVERSION_SYMBOLS = ['/', '(', ')', '−', '%'];
 
 function ConversionField(binding: FieldBinding): ReactNode {
@@ -48,15 +52,15 @@ function ConversionField(binding: FieldBinding): ReactNode {
 export function FractionsScreen(): ReactNode {
   const { inputs, updateInputs, evaluation, bindField } = useTool('fractions', evaluateFractions);
   const { result } = evaluation;
+  const { isCompact } = useLayout();
+  const fraction = result && !result.value.isInteger() ? result.value : null;
+  const fractionExtraHeight = isCompact ? COMPACT_FRACTION_EXTRA_HEIGHT : FRACTION_EXTRA_HEIGHT;
   return (
     <ToolLayout
       toolId="fractions"
       evaluation={evaluation}
-      renderResult={(isSaved) =>
-        result && !result.value.isInteger() ? (
-          <FractionResult value={result.value} isFinal={isSaved} />
-        ) : null
-      }
+      renderResult={(isSaved) => fraction && <FractionResult value={fraction} isFinal={isSaved} />}
+      detailHeight={STATISTICS_HEIGHT + (fraction ? 0 : fractionExtraHeight)}
     >
       <SegmentedControl
         label="Mode"
