@@ -20,7 +20,7 @@ const MONOSPACE_FAMILIES: Record<FontWeight, FontFamily> = {
 };
 
 const MAX_TEXT_SCALE = 2;
-/** Keys, tab labels and display numerals have no room to grow further. */
+/** The font scale limit of keys, tab labels and display numerals, whose heights are fixed. */
 export const MAX_DISPLAY_SCALE = 1.2;
 
 interface TypeStyle {

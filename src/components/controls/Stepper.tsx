@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -20,6 +20,11 @@ interface StepperProps {
 }
 
 export function Stepper({ label, value, min, max, onChange, children }: StepperProps): ReactNode {
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -27,10 +32,10 @@ export function Stepper({ label, value, min, max, onChange, children }: StepperP
         icon={Minus}
         label={`Decrease ${label}`}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       {children ?? (
-        <Text variant="value" align="center" aria-live="polite" style={styles.value}>
+        <Text variant="value" align="center" style={styles.value}>
           {value}
         </Text>
       )}
@@ -39,7 +44,7 @@ export function Stepper({ label, value, min, max, onChange, children }: StepperP
         icon={Plus}
         label={`Increase ${label}`}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -3,14 +3,13 @@ import { Pressable, type TextInput as NativeTextInput, View } from 'react-native
 
 import { createThemedStyles, radius, sizes, spacing, useLayout } from '../../theme';
 import { FieldError } from './FieldError';
+import { InputTouchOverlay } from './InputTouchOverlay';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
 const FOCUS_RING_INSET = 4;
 
 export interface TextFieldProps extends TextInputProps {
-  /** Shown before the label. */
-  leading?: ReactNode;
   /** Shown under the label. */
   caption?: string;
   /** A unit after the value. */
@@ -20,7 +19,6 @@ export interface TextFieldProps extends TextInputProps {
 
 /** A list row with a label, a right-aligned input, a focus ring and an error beneath. */
 export function TextField({
-  leading,
   caption,
   suffix,
   errorMessage,
@@ -47,16 +45,13 @@ export function TextField({
         {isFocused || errorMessage ? (
           <View style={[styles.ring, errorMessage ? styles.invalidRing : null]} />
         ) : null}
-        <View style={[styles.labelGroup, !isLargeText && styles.inlineLabelGroup]}>
-          {leading}
-          <View style={styles.labels}>
-            <Text aria-hidden>{inputProps.label}</Text>
-            {caption ? (
-              <Text variant="caption" color="textSecondary">
-                {caption}
-              </Text>
-            ) : null}
-          </View>
+        <View style={!isLargeText && styles.inlineLabels}>
+          <Text aria-hidden>{inputProps.label}</Text>
+          {caption ? (
+            <Text variant="caption" color="textSecondary">
+              {caption}
+            </Text>
+          ) : null}
         </View>
         <View style={[styles.valueGroup, !isLargeText && styles.inlineValueGroup]}>
           <TextInput
@@ -78,6 +73,7 @@ export function TextField({
               {suffix}
             </Text>
           ) : null}
+          {!isFocused && <InputTouchOverlay />}
         </View>
       </Pressable>
       {errorMessage ? <FieldError message={errorMessage} /> : null}
@@ -104,9 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'none',
   },
   invalidRing: { borderColor: colors.danger },
-  labelGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  inlineLabelGroup: { maxWidth: '60%' },
-  labels: { flexShrink: 1 },
+  inlineLabels: { maxWidth: '60%' },
   valueGroup: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   inlineValueGroup: { flex: 1 },
   input: { flex: 1, minHeight: sizes.touchTarget },

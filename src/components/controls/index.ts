@@ -5,6 +5,7 @@ export { Chip } from './Chip';
 export { FieldError } from './FieldError';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
+export { InputTouchOverlay } from './InputTouchOverlay';
 export { type Option, OptionList, OptionPicker } from './OptionPicker';
 export { PressedOverlay } from './PressedOverlay';
 export { SearchField } from './SearchField';

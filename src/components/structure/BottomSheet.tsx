@@ -18,6 +18,7 @@ import { createThemedStyles, motion, radius, sizes, spacing, useLayout } from '.
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../controls/Text';
 import { ModalLayer } from './ModalLayer';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useModalTransition } from './useModalTransition';
 
 const DISMISS_DISTANCE = 96;
@@ -36,8 +37,6 @@ interface BottomSheetProps {
   footer?: ReactNode;
   /** A fixed height as a fraction of the window's. By default the sheet fits its content. */
   heightFraction?: number;
-  /** False when children is a list that scrolls by itself; pass heightFraction too. */
-  isScrollable?: boolean;
 }
 
 /**
@@ -61,14 +60,14 @@ function SheetSurface({
   header,
   footer,
   heightFraction,
-  isScrollable = true,
   progress,
 }: BottomSheetProps & { progress: SharedValue<number> }): ReactNode {
   const styles = useStyles();
-  const { height: windowHeight, screenMargin, isCompact } = useLayout();
+  const { height: windowHeight, screenMargin, isCompact, isLandscape } = useLayout();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const keyboardOffset = useReanimatedKeyboardAnimation().height;
+  const keyboardHeight = useKeyboardHeight();
   const dragOffset = useSharedValue(0);
   const playHaptic = useHaptics();
   useEffect(() => playHaptic('lightImpact'), [playHaptic]);
@@ -95,41 +94,41 @@ function SheetSurface({
     height: Math.max(insets.bottom, -keyboardOffset.get()),
   }));
 
+  // On a phone in landscape, the keyboard leaves too little height for both a title and a field.
+  const isTitleHidden = isCompact && isLandscape && keyboardHeight > 0;
   const margins = { paddingHorizontal: screenMargin };
   const height = heightFraction === undefined ? undefined : heightFraction * windowHeight;
   return (
     <View style={[styles.container, { paddingTop: insets.top + spacing.sm }]}>
       <Animated.View style={[styles.sheet, surfaceStyle]}>
-        <View style={[styles.body, { height }]}>
-          <GestureDetector gesture={dragGesture}>
-            <View style={[styles.titleBar, isCompact && styles.compactTitleBar, margins]}>
-              <View style={styles.handle} />
-              <Text role="heading" variant="title" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton
-                icon={X}
-                label="Close"
-                color="textSecondary"
-                background="surfaceControl"
-                diameter={32}
-                iconSize={18}
-                onPress={onClose}
-                style={styles.closeButton}
-              />
-            </View>
-          </GestureDetector>
-          {header && <View style={[styles.fixedSection, margins]}>{header}</View>}
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, margins]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.listContent, margins]}>{children}</View>
+        <View style={[styles.body, isTitleHidden && styles.untitledBody, { height }]}>
+          {!isTitleHidden && (
+            <GestureDetector gesture={dragGesture}>
+              <View style={[styles.titleBar, isCompact && styles.compactTitleBar, margins]}>
+                <View style={styles.handle} />
+                <Text role="heading" variant="title" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon={X}
+                  label="Close"
+                  color="textSecondary"
+                  background="surfaceControl"
+                  diameter={32}
+                  iconSize={18}
+                  onPress={onClose}
+                  style={styles.closeButton}
+                />
+              </View>
+            </GestureDetector>
           )}
+          {header && <View style={[styles.fixedSection, margins]}>{header}</View>}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, margins]}
+          >
+            {children}
+          </ScrollView>
           {footer && <View style={[styles.fixedSection, margins]}>{footer}</View>}
         </View>
         <Animated.View style={bottomSpacerStyle} />
@@ -175,5 +174,5 @@ const useStyles = createThemedStyles((colors) => ({
   closeButton: { marginRight: -6 },
   fixedSection: { paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.md },
-  listContent: { flex: 1 },
+  untitledBody: { paddingTop: spacing.sm },
 }));

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createThemedStyles, radius, spacing } from '../../theme';
@@ -30,9 +30,17 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactNode {
   const styles = useStyles();
-  const { isMounted, progress } = useModalTransition(isOpen);
+  const { progress } = useModalTransition(isOpen);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  if (!isMounted) return null;
+
+  // The dialog is centered in the window, where the keyboard would cover its buttons.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  // No closing animation: a sheet that closes with its dialog must unmount later, because iOS
+  // leaves a modal on screen when it is dismissed while it still presents another.
+  if (!isOpen) return null;
   return (
     <ModalLayer label={title} progress={progress} onClose={onCancel}>
       <View style={styles.container}>

@@ -48,6 +48,8 @@ export function PanelScreen(props: PanelScreenProps): ReactNode {
       >
         <ScrollView
           bounces={isLandscape}
+          // Otherwise it captures the first tap in a sheet among children, to dismiss the keyboard.
+          keyboardShouldPersistTaps="handled"
           scrollEventThrottle={SCROLL_THROTTLE_MS}
           onScroll={({ nativeEvent }) =>
             onCollapseChange?.(nativeEvent.contentOffset.y > displayHeight - sizes.touchTarget)

@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useId } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { create } from 'zustand';
 
 import { sizes, spacing } from '../../theme';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const useMountedHostIds = create<string[]>(() => []);
 
@@ -15,7 +15,7 @@ const useMountedHostIds = create<string[]>(() => []);
 export function ToastHost(): ReactNode {
   const hostId = useId();
   const isTopmost = useMountedHostIds((hostIds) => hostIds.at(-1) === hostId);
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {

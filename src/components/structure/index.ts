@@ -11,3 +11,4 @@ export { ToastHost } from './ToastHost';
 export { useAnnouncement } from './useAnnouncement';
 export { useBackHandler } from './useBackHandler';
 export { useCopyText } from './useCopyText';
+export { useKeyboardHeight } from './useKeyboardHeight';

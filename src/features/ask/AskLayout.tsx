@@ -17,7 +17,7 @@ export const ModeSwitchContext = createContext<ReactNode>(null);
 interface AskLayoutProps {
   /** The question or the answer. */
   display: ReactNode;
-  /** Makes the display no taller than its content, leaving the room to the panel. */
+  /** Makes the display no taller than its content, so the panel takes the remaining height. */
   isDisplayTight?: boolean;
   /** The panel's scrolling content. */
   children: ReactNode;

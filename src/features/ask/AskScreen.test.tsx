@@ -211,3 +211,13 @@ describe('a failure', () => {
     expect(await screen.findByRole('button', { name: 'Confirm' })).toBeOnTheScreen();
   });
 });
+
+it('mounts no question input while the calculator is shown', async () => {
+  const { user } = await openAsk();
+
+  await user.press(screen.getByRole('radio', { name: 'Calc' }));
+
+  expect(
+    screen.queryByLabelText('Ask in plain English', { includeHiddenElements: true }),
+  ).toBeNull();
+});

@@ -53,6 +53,8 @@ export function AskScreen({ modeSwitch, isVisible }: AskScreenProps): ReactNode 
   function renderView(): ReactNode {
     const { question, questionContext, candidates, answer, failure } = state.context;
     if (state.matches('idle') || !questionContext) {
+      // Android mounts hidden views, so the input's autoFocus would open the keyboard.
+      if (!isVisible) return null;
       return (
         <QuestionView
           question={question}

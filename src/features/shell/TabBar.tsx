@@ -4,7 +4,7 @@ import History from 'lucide-react-native/icons/history';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, Text } from '../../components/controls';
 import { createThemedStyles, sizes, useLayout } from '../../theme';
@@ -18,6 +18,8 @@ export const TABS = [
 
 const RAIL_WIDTH = 76;
 const RAIL_ITEM_HEIGHT = 66;
+/** iOS has no trait for `tablist` or `tab`; it announces the children of a `tabbar` as tabs. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 /** A bar at the bottom in portrait, and a rail at the left in landscape. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -35,7 +37,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     : [styles.bar, hasBorder && styles.border, { paddingBottom: insets.bottom }];
 
   return (
-    <View role="tablist" style={containerStyle}>
+    <View accessibilityRole={TAB_BAR_ROLE} style={containerStyle}>
       {TABS.map(({ routeName, label, icon }) => {
         const isSelected = routeName === activeRoute.name;
         const color = isSelected ? 'accent' : 'textSecondary';

@@ -23,7 +23,7 @@ import { spacing, useLayout } from '../../../theme';
 const MIN_FONT_SIZE = 20;
 const GROW_DURATION_MS = 240;
 const INITIAL_SCALE = 0.8;
-/** The ≈ sign's font size and the room that it needs, relative to the result's font size. */
+/** The ≈ sign's font size and width, relative to the result's font size. */
 const SIGN_SCALE = 0.6;
 
 export function AnswerCard({ question, answer }: { question: string; answer: Answer }): ReactNode {
