@@ -9,7 +9,7 @@ export {
   evaluateNodeToDoublePrecision,
 } from './evaluation/evaluate';
 export type { EvaluationContext, EvaluationResult, Step, StepOperation } from './evaluation/types';
-export { formatExpression, getDisplayTokens } from './format/displayTokens';
+export { formatExpression, getDisplayTokens, toSuperscript } from './format/displayTokens';
 export type { DisplayToken } from './format/displayTokens';
 export { formatStep, getStepSource } from './format/formatStep';
 export {
@@ -20,6 +20,7 @@ export {
   formatPercent,
   formatSignificant,
   formatValue,
+  toFractionText,
   toInputText,
 } from './format/formatValue';
 export type { FormattedValue } from './format/formatValue';

@@ -2,9 +2,10 @@ import {
   deserializeValue,
   formatInteger,
   formatMoney,
+  type FormatOptions,
   formatPercent,
   formatValue,
-  type FormatOptions,
+  toFractionText,
 } from '../../engine';
 import type { Answer, AnswerValue, NumericAnswerValue } from './answer';
 
@@ -24,7 +25,7 @@ function formatNumeric({ kind, value }: NumericAnswerValue, options: FormatOptio
   if (kind === 'percent') return formatPercent(number, options);
   const { text, fraction } = formatValue(number, options);
   if (kind !== 'fraction' || !fraction) return text;
-  return `${fraction.isNegative ? '−' : ''}${fraction.numerator}/${fraction.denominator}`;
+  return toFractionText(fraction);
 }
 
 export function formatAnswerValue(value: AnswerValue, options: FormatOptions): string {

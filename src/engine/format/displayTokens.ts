@@ -1,7 +1,7 @@
 import type { Span } from '../errors';
 import { deserializeValue, isStoredValue } from '../numbers/storedText';
 import { tokenizeExpression, type SyntaxOptions, type Token } from '../syntax/tokenizer';
-import { formatValue, groupDigits, MINUS_SIGN } from './formatValue';
+import { formatValue, groupDigits, MINUS_SIGN, toFractionText } from './formatValue';
 import type { FormatOptions } from './notation';
 
 type DisplayTokenKind =
@@ -31,6 +31,10 @@ const OPERATOR_SIGNS = new Map([
 const OPERAND_END_KINDS = ['number', 'value', 'constant', 'variable', 'ans', 'postfix', 'close'];
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
+export function toSuperscript(digits: string): string {
+  return digits.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]);
+}
+
 function formatLiteral(text: string, options: FormatOptions): string {
   const integerPart = /^\d*/.exec(text)?.[0] ?? '';
   const suffix = text.slice(integerPart.length).replace('.', options.decimalSeparator);
@@ -44,7 +48,7 @@ function formatStoredValue(storedText: string, options: FormatOptions): string {
   const { fraction, exactForm } = formatted;
   if (exactForm !== null) return exactForm.text;
   if (fraction === null || !formatted.isRounded || !storedText.includes('/')) return formatted.text;
-  return `${fraction.isNegative ? MINUS_SIGN : ''}${fraction.numerator}/${fraction.denominator}`;
+  return toFractionText(fraction);
 }
 
 function describeToken(
@@ -117,8 +121,7 @@ function needsSpace(precedingText: string, previous: DisplayToken, text: string)
 function raiseExponents(text: string): string {
   return text.replace(
     /([^²³])\^(\d{1,3})(?![\d.,E^!%²³°]| \d)/g,
-    (_match, baseEnd: string, digits: string) =>
-      baseEnd + digits.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]),
+    (_match, baseEnd: string, digits: string) => baseEnd + toSuperscript(digits),
   );
 }
 

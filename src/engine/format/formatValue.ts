@@ -61,6 +61,11 @@ const MAX_FULL_INTEGER_DIGIT_COUNT = 1000;
 const MIN_PLAIN_EXPONENT = -10;
 const MAX_INPUT_TEXT_LENGTH = 60;
 
+/** Returns the fraction on one line: `−1/3`. */
+export function toFractionText({ isNegative, numerator, denominator }: FormattedFraction): string {
+  return `${isNegative ? MINUS_SIGN : ''}${numerator}/${denominator}`;
+}
+
 export function groupDigits(digits: string, groupSeparator: string): string {
   if (groupSeparator === '' || digits.length <= 3) return digits;
   let text = digits.slice(0, ((digits.length - 1) % 3) + 1);

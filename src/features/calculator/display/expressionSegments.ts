@@ -1,6 +1,9 @@
-import { type DisplayToken, type FormatOptions, getDisplayTokens } from '../../../engine';
-
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+import {
+  type DisplayToken,
+  type FormatOptions,
+  getDisplayTokens,
+  toSuperscript,
+} from '../../../engine';
 
 /** The smallest displayed piece of an expression; the caret can rest after any of them. */
 export interface ExpressionSegment {
@@ -42,10 +45,7 @@ function countSuperscriptTokens(tokens: readonly DisplayToken[], index: number):
 
 function raiseToken({ text, span }: DisplayToken): ExpressionSegment[] {
   return [...text].map((character, index) =>
-    createPlainSegment(
-      character === '−' ? '⁻' : SUPERSCRIPT_DIGITS[Number(character)],
-      span.start + index + 1,
-    ),
+    createPlainSegment(character === '−' ? '⁻' : toSuperscript(character), span.start + index + 1),
   );
 }
 

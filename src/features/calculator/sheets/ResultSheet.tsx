@@ -13,6 +13,7 @@ import {
   type FormattedValue,
   formatValue,
   serializeValue,
+  toFractionText,
   type Value,
 } from '../../../engine';
 import { useFormatOptions } from '../../../state/settings/useSettings';
@@ -29,7 +30,7 @@ interface ResultSheetProps {
 
 function getExactText({ fraction, exactForm }: FormattedValue): string | null {
   if (!fraction) return exactForm?.text ?? null;
-  return `${fraction.isNegative ? '−' : ''}${fraction.numerator}/${fraction.denominator}`;
+  return toFractionText(fraction);
 }
 
 /** Adds a zero-width space after each group separator, so that lines break between groups. */
