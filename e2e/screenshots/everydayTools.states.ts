@@ -40,6 +40,11 @@ async function chooseItemUnit(page: Page, itemNumber: number, unitName: string):
   await page.getByRole('searchbox').waitFor({ state: 'hidden' });
 }
 
+/** The schedule renders after the result. */
+async function waitForSchedule(page: Page): Promise<void> {
+  await page.getByRole('heading', { name: 'Yearly schedule' }).waitFor();
+}
+
 const BAGS = {
   'Item 1 name': 'Small bag',
   'Item 1 price': '4.29',
@@ -111,7 +116,7 @@ export const states: ScreenState[] = [
     fields: { Cost: '45.00', 'Selling price': '75.00' },
   }),
 
-  createState('loan', 'result', { fields: MORTGAGE }),
+  createState('loan', 'result', { fields: MORTGAGE, finish: waitForSchedule }),
   createState('loan', 'schedule', {
     fields: MORTGAGE,
     finish: async (page) => {
@@ -124,13 +129,17 @@ export const states: ScreenState[] = [
   createState('loan', 'extra', {
     buttons: ['Down or extra payment'],
     fields: { ...MORTGAGE, 'Down payment': '10%', 'Extra each month': '200' },
+    finish: waitForSchedule,
   }),
   createState('loan', 'invalid', {
     fields: { ...MORTGAGE, Term: '75' },
     isEditing: true,
     finish: (page) => page.getByRole('alert').waitFor(),
   }),
-  createState('loan', 'long-values', { fields: { ...MORTGAGE, 'Loan amount': LARGEST_AMOUNT } }),
+  createState('loan', 'long-values', {
+    fields: { ...MORTGAGE, 'Loan amount': LARGEST_AMOUNT },
+    finish: waitForSchedule,
+  }),
 
   createState('savings', 'empty'),
   createState('savings', 'future-value', {
