@@ -6,7 +6,7 @@ export { FieldError } from './FieldError';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { InputTouchOverlay } from './InputTouchOverlay';
-export { type Option, OptionList, OptionPicker } from './OptionPicker';
+export { type Option, OptionList } from './OptionPicker';
 export { PressedOverlay } from './PressedOverlay';
 export { SearchField } from './SearchField';
 export { SegmentedControl } from './SegmentedControl';

@@ -20,7 +20,7 @@ import { requireDatabase } from '../../db/openDatabase';
 import { useServices } from '../../services/ServicesProvider';
 import { HISTORY_QUERY_KEY } from '../createAppState';
 
-export const HISTORY_PAGE_SIZE = 50;
+const HISTORY_PAGE_SIZE = 50;
 
 /** While `isEnabled` is false, changes to the history only mark the pages as stale. */
 export function useEntryPages(
