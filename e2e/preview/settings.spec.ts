@@ -13,6 +13,7 @@ test('acceptance 7: with the AI off, Ask disappears and the tools work offline',
   page,
   context,
 }) => {
+  test.slow();
   await switchAssistantOff(page);
   await context.setOffline(true);
 

@@ -23,6 +23,7 @@ async function saveToolResult(
   await openTab(page, 'Tools');
   await tapButton(page, title);
   await fillFields(page, fields);
+  await tapButton(page, 'Done');
   await tapButton(page, 'Save to history');
   await tapButton(page, 'Back');
 }

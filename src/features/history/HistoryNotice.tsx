@@ -1,10 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Icon } from '../../components/controls';
-import { EmptyState, useAnnouncement } from '../../components/structure';
+import { EmptyState, useAnnouncement, useKeyboardHeight } from '../../components/structure';
 import { sizes } from '../../theme';
 
 interface HistoryNoticeProps {
@@ -18,7 +17,7 @@ interface HistoryNoticeProps {
 /** An empty or failure state that fills the space above the keyboard, and scrolls when it must. */
 export function HistoryNotice(props: HistoryNoticeProps): ReactNode {
   const { title, message, icon, illustration, action } = props;
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   useAnnouncement(title);
   return (
     <ScrollView

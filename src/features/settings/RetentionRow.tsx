@@ -45,6 +45,7 @@ export function RetentionRow({ isDisabled }: { isDisabled: boolean }): ReactNode
   });
 
   async function applyRetention(retentionDays: RetentionDays): Promise<void> {
+    setView('closed');
     if (await updateSetting('retentionDays', retentionDays)) await deleteExpiredEntries();
   }
 
@@ -54,18 +55,9 @@ export function RetentionRow({ isDisabled }: { isDisabled: boolean }): ReactNode
         ? 0
         : await countEntries(createExpiredEntryFilter(retentionDays, clock.getCurrentDate()));
     if (expiredCount === null) return;
-    if (expiredCount === 0) {
-      setView('closed');
-      return applyRetention(retentionDays);
-    }
+    if (expiredCount === 0) return applyRetention(retentionDays);
     setProposal({ retentionDays, expiredCount });
     setView('confirmation');
-  }
-
-  /** Leaves the sheet open: iOS can fail to dismiss two stacked modals at once. */
-  function confirmProposal(): void {
-    setView('options');
-    void applyRetention(proposal.retentionDays);
   }
 
   const proposedPeriod = getRetentionLabel(proposal.retentionDays);
@@ -98,7 +90,7 @@ export function RetentionRow({ isDisabled }: { isDisabled: boolean }): ReactNode
           title={`Keep only ${proposedPeriod}?`}
           message={`This deletes ${expiredEntries} older than ${proposedPeriod}, and can’t be undone. Pinned entries are kept.`}
           confirmLabel="Delete"
-          onConfirm={confirmProposal}
+          onConfirm={() => applyRetention(proposal.retentionDays)}
           onCancel={() => setView('options')}
         />
       </BottomSheet>

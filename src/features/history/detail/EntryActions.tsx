@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SwitchRow, Text } from '../../../components/controls';
 import { useHistoryCommands } from '../../../components/history/useHistoryCommands';
+import { removeGrouping, toAsciiMinus } from '../../../components/numbers/clipboardText';
 import { StepsSheet } from '../../../components/steps/StepsSheet';
 import { ListGroup, ListRow, showToast, useCopyText } from '../../../components/structure';
 import { TOOL_ICONS } from '../../../components/tools/toolIcons';
@@ -20,7 +21,7 @@ import { useServices } from '../../../services/ServicesProvider';
 import type { EntryPayload } from '../../../state/history/entryPayload';
 import { useFormatOptions, useSettings } from '../../../state/settings/useSettings';
 import { useOpenTool } from '../../../state/tool-inputs/useOpenTool';
-import { spacing } from '../../../theme';
+import { spacing, useLayout } from '../../../theme';
 import { getToolTitle } from '../../../tool-catalog';
 import { formatSavedTime } from '../dateText';
 import { formatEntryResult, getEntryToolId } from '../entryDisplay';
@@ -61,8 +62,8 @@ export function EntryActions({ entry, details }: EntryActionsProps): ReactNode {
   }
 
   function copyResult(): void {
-    const { text } = formatEntryResult(entry, { ...formatOptions, groupSeparator: '' });
-    copyText(text.replaceAll('−', '-'));
+    const { text } = formatEntryResult(entry, removeGrouping(formatOptions));
+    copyText(toAsciiMinus(text));
   }
 
   return (
@@ -117,12 +118,13 @@ export function EntryActions({ entry, details }: EntryActionsProps): ReactNode {
 }
 
 function LabelValue({ label }: { label: string | null }): ReactNode {
+  const { isLargeText } = useLayout();
   return (
     <Text
       weight={label ? 600 : 400}
       color={label ? 'accent' : 'textSecondary'}
-      numberOfLines={2}
-      style={styles.labelValue}
+      align={isLargeText ? 'left' : 'right'}
+      style={!isLargeText && styles.labelValue}
     >
       {label ?? 'None'}
     </Text>
@@ -167,5 +169,5 @@ function StepsRow({ source, context }: StepsRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   footnote: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  labelValue: { flexShrink: 1, maxWidth: '78%' },
+  labelValue: { maxWidth: '70%', paddingVertical: 6 },
 });

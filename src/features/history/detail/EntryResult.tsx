@@ -17,7 +17,7 @@ export function CalculationResult({ entry }: { entry: HistoryEntry }): ReactNode
   const formatOptions = useFormatOptions();
   const { isCompact } = useLayout();
   return (
-    <View style={[styles.container, !isCompact && styles.calculation]}>
+    <View style={[styles.container, styles.calculation, !isCompact && styles.spacious]}>
       <FittedText
         text={formatExpression(entry.expression, formatOptions)}
         variant="displaySmall"
@@ -97,7 +97,8 @@ export function CaptionedResult({ entry, caption, statistics }: CaptionedResultP
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.xxl, paddingTop: spacing.sm, paddingBottom: spacing.xl },
-  calculation: { paddingTop: 36, paddingBottom: 32 },
+  calculation: { gap: spacing.xs },
+  spacious: { paddingTop: 36, paddingBottom: 32 },
   question: { marginBottom: spacing.lg },
   textResult: { marginBottom: spacing.sm },
   secondary: { marginTop: spacing.sm + 2 },

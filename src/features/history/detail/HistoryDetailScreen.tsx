@@ -25,6 +25,8 @@ import { describeSavedContext } from './savedContext';
 
 /** Further rows move from under the result into the panel. */
 const MAX_STATISTIC_COUNT = 3;
+/** A longer value, such as a list of divisors, goes under its label. */
+const MAX_INLINE_VALUE_LENGTH = 20;
 
 const MALFORMED_PAYLOAD_MESSAGE =
   'Some details of this entry couldn’t be read. Its input and result are intact.';
@@ -114,9 +116,13 @@ function EntryDetail({
       ) : null}
       {panelRows.length > 0 && (
         <ListGroup>
-          {panelRows.map(({ label, value }, index) => (
-            <ListRow key={index} title={label} value={value} />
-          ))}
+          {panelRows.map(({ label, value }, index) =>
+            value.length > MAX_INLINE_VALUE_LENGTH ? (
+              <ListRow key={index} title={label} subtitle={value} />
+            ) : (
+              <ListRow key={index} title={label} value={value} />
+            ),
+          )}
         </ListGroup>
       )}
       <EntryActions entry={entry} details={details} />

@@ -67,7 +67,6 @@ export function LabelEditor(props: LabelEditorProps): ReactNode {
     </ButtonRow>
   );
 
-  // Asked inside the sheet, because the keyboard would cover a dialog.
   const discardPrompt = (
     <>
       <Text weight={600} style={styles.prompt}>
