@@ -4,6 +4,7 @@ import {
   getStepSource,
   Rational,
   toDecimalText,
+  toFractionText,
   toValue,
   type FormatOptions,
   type Step,
@@ -113,7 +114,7 @@ function getConnective(index: number, stepCount: number): string {
 function formatOperand(value: Value, options: FormatOptions): string {
   const { text, isRounded, fraction } = formatValue(value, options);
   if (!isRounded || !fraction || hasLongDenominator(value, options)) return text;
-  return `${fraction.isNegative ? '−' : ''}${fraction.numerator}/${fraction.denominator}`;
+  return toFractionText(fraction);
 }
 
 function hasLongDenominator(value: Value, options: FormatOptions): boolean {
