@@ -46,6 +46,24 @@ export function OptionList<Value>({
   );
 }
 
+/** An OptionList in a sheet that closes when an option is selected. */
+export function OptionSheet<Value>({
+  isOpen,
+  onClose,
+  ...props
+}: OptionsProps<Value> & { isOpen: boolean; onClose: () => void }): ReactNode {
+  function selectOption(value: Value): void {
+    props.onChange(value);
+    onClose();
+  }
+
+  return (
+    <BottomSheet title={props.label} isOpen={isOpen} onClose={onClose}>
+      <OptionList {...props} onChange={selectOption} />
+    </BottomSheet>
+  );
+}
+
 /** A button that shows the selected option and opens the others in a sheet. */
 export function OptionPicker<Value>({
   style,
@@ -54,11 +72,6 @@ export function OptionPicker<Value>({
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = props.options.find((option) => option.value === props.value)?.label ?? '';
-
-  function selectOption(value: Value): void {
-    props.onChange(value);
-    setIsOpen(false);
-  }
 
   return (
     <>
@@ -73,9 +86,7 @@ export function OptionPicker<Value>({
         </Text>
         <Icon icon={ChevronsUpDown} size={18} color="textSecondary" />
       </Pressable>
-      <BottomSheet title={props.label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <OptionList {...props} onChange={selectOption} />
-      </BottomSheet>
+      <OptionSheet {...props} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

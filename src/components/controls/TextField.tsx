@@ -1,13 +1,12 @@
 import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
-import { Pressable, type TextInput as NativeTextInput, View } from 'react-native';
+import { Pressable, StyleSheet, type TextInput as NativeTextInput, View } from 'react-native';
 
-import { createThemedStyles, radius, sizes, spacing, useLayout } from '../../theme';
+import { sizes, spacing, useLayout } from '../../theme';
 import { FieldError } from './FieldError';
 import { InputTouchOverlay } from './InputTouchOverlay';
+import { RowOutline } from './RowOutline';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
-
-const FOCUS_RING_INSET = 4;
 
 export interface TextFieldProps extends TextInputProps {
   /** Shown under the label. */
@@ -28,7 +27,6 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const styles = useStyles();
   const { isLargeText } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<NativeTextInput>(null);
@@ -42,9 +40,7 @@ export function TextField({
         onPress={() => inputRef.current?.focus()}
         style={[styles.row, isLargeText && styles.stacked]}
       >
-        {isFocused || errorMessage ? (
-          <View style={[styles.ring, errorMessage ? styles.invalidRing : null]} />
-        ) : null}
+        {isFocused || errorMessage ? <RowOutline isInvalid={Boolean(errorMessage)} /> : null}
         <View style={!isLargeText && styles.inlineLabels}>
           <Text aria-hidden>{inputProps.label}</Text>
           {caption ? (
@@ -81,7 +77,7 @@ export function TextField({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: sizes.row,
     flexDirection: 'row',
@@ -91,18 +87,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs,
   },
   stacked: { flexDirection: 'column', alignItems: 'stretch', paddingTop: spacing.md },
-  ring: {
-    position: 'absolute',
-    inset: FOCUS_RING_INSET,
-    borderRadius: radius.xl - FOCUS_RING_INSET,
-    borderWidth: 2,
-    borderColor: colors.accent,
-    pointerEvents: 'none',
-  },
-  invalidRing: { borderColor: colors.danger },
   inlineLabels: { maxWidth: '60%' },
   valueGroup: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   inlineValueGroup: { flex: 1 },
   input: { flex: 1, minHeight: sizes.touchTarget },
   inlineInput: { textAlign: 'right' },
-}));
+});

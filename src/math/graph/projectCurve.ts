@@ -7,7 +7,7 @@ const BISECTION_COUNT = 21;
 /** Skia draws in single precision, so points far outside the plot are pulled in to this distance. */
 const MAX_OVERSHOOT_POINTS = 1e5;
 
-/** Returns the continuous pieces of the curve as polylines, in points. */
+/** Returns the continuous segments of the curve as polylines, in points. */
 export function projectCurve(evaluate: FloatFunction, scales: PlotScales): Point[][] {
   const [xMin, xMax] = scales.x.domain();
   const [yMin, yMax] = scales.y.domain();

@@ -4,11 +4,11 @@ import { Pressable, View } from 'react-native';
 import { describeCandidate } from '../../../assistant/answer/describeCandidate';
 import { getIntent } from '../../../assistant/intents/registry';
 import { type Candidate, LOW_CONFIDENCE_THRESHOLD } from '../../../assistant/interpretation';
-import { SelectionIndicator, Text } from '../../../components/controls';
+import { RowOutline, SelectionIndicator, Text } from '../../../components/controls';
 import { ExpressionText } from '../../../components/numbers/ExpressionText';
 import { ListGroup, ListRow } from '../../../components/structure';
 import { useFormatOptions } from '../../../state/settings/useSettings';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { createThemedStyles, spacing } from '../../../theme';
 import { AskLayout } from '../AskLayout';
 import { CardHeading } from './CardHeading';
 import { ConfirmButtons } from './ConfirmButtons';
@@ -73,7 +73,7 @@ function AlternativeRow({ candidate, isSelected, onPress }: AlternativeRowProps)
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      {isSelected && <View style={styles.ring} />}
+      {isSelected && <RowOutline />}
       <SelectionIndicator isSelected={isSelected} />
       <View style={styles.description}>
         {getIntent(candidate.intent).usesExpression && candidate.expression ? (
@@ -92,13 +92,6 @@ function AlternativeRow({ candidate, isSelected, onPress }: AlternativeRowProps)
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   pressed: { backgroundColor: colors.surfaceControl },
-  ring: {
-    position: 'absolute',
-    inset: spacing.xs,
-    borderRadius: radius.xl - spacing.xs,
-    borderWidth: 2,
-    borderColor: colors.accent,
-  },
   description: { flex: 1, gap: 2 },
   hint: { paddingHorizontal: spacing.sm },
 }));

@@ -5,7 +5,7 @@ import {
   toSuperscript,
 } from '../../../engine';
 
-/** The smallest displayed piece of an expression; the caret can rest after any of them. */
+/** The smallest displayed unit of an expression; the caret can rest after any of them. */
 export interface ExpressionSegment {
   text: string;
   role: 'plain' | 'operator' | 'variable' | 'value';

@@ -2,8 +2,8 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Icon, type Option, OptionList, Text } from '../../../components/controls';
-import { BottomSheet, ListRow } from '../../../components/structure';
+import { Icon, type Option, OptionSheet, Text } from '../../../components/controls';
+import { ListRow } from '../../../components/structure';
 import { useLayout } from '../../../theme';
 
 interface PickerRowProps {
@@ -48,17 +48,10 @@ export function OptionPickerRow<Value>(props: OptionPickerRowProps<Value>): Reac
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = props.options.find((option) => option.value === props.value)?.label ?? '';
 
-  function selectOption(value: Value): void {
-    props.onChange(value);
-    setIsOpen(false);
-  }
-
   return (
     <>
       <PickerRow label={props.label} valueText={selectedLabel} onPress={() => setIsOpen(true)} />
-      <BottomSheet title={props.label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <OptionList {...props} onChange={selectOption} />
-      </BottomSheet>
+      <OptionSheet {...props} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }
