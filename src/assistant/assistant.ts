@@ -18,7 +18,7 @@ export interface Assistant {
    * cannot run, and with a RangeError when text is longer than MAX_QUESTION_LENGTH.
    */
   interpret(text: string, context: QuestionContext): Promise<AiInterpretation>;
-  /** Yields consecutive pieces of the explanation. */
+  /** Yields consecutive chunks of the explanation. */
   explain(topic: ExplanationTopic): AsyncIterable<string>;
   /** Resolves with at most 40 characters. */
   suggestLabel(subject: LabelSubject): Promise<string>;

@@ -37,12 +37,12 @@ it('rejects a question longer than MAX_QUESTION_LENGTH', async () => {
   ).rejects.toThrow(RangeError);
 });
 
-it('streams pieces that join to the whole explanation', async () => {
+it('streams chunks that join to the whole explanation', async () => {
   const topic = { kind: 'concept', conceptId: 'median' };
-  const pieces = [];
+  const chunks = [];
 
-  for await (const piece of createAssistantWithFailingLoader().assistant.explain(topic))
-    pieces.push(piece);
+  for await (const chunk of createAssistantWithFailingLoader().assistant.explain(topic))
+    chunks.push(chunk);
 
-  expect(pieces.join('')).toBe(composeExplanation(topic));
+  expect(chunks.join('')).toBe(composeExplanation(topic));
 });

@@ -44,7 +44,7 @@ export function createOnnxAssistant(
     },
 
     async *explain(topic) {
-      // Each piece is one word with the white space that follows it.
+      // Each chunk is one word with the white space that follows it.
       yield* composeExplanation(topic).split(/(?<=\s)(?=\S)/);
     },
 

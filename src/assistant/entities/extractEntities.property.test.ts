@@ -4,13 +4,13 @@ import { encodeQuestion } from '../encoding/encodeQuestion';
 import { extractEntities } from './extractEntities';
 
 const CONTEXT = { today: '2027-01-10', variables: { rent: '1450' }, decimalSeparator: '.' };
-const PIECES = (
+const FRAGMENTS = (
   '0|1|12|1,000|3.5|3/4|1/0|1e999|½|-|+|x|=|^|(|)|,|.|%|$|\'|"|°|k|m|in|ft|a|and|half|two|hundred|point|' +
   'thirds|minus|march|31st|9999|2028|friday|the|year|hex|0xff|ff|that|rent|constructor|monthly|İ|😀|\n'
 ).split('|');
 
 const questions = fc
-  .array(fc.tuple(fc.constantFrom(...PIECES), fc.constantFrom('', ' ', ' ')), { maxLength: 12 })
+  .array(fc.tuple(fc.constantFrom(...FRAGMENTS), fc.constantFrom('', ' ', ' ')), { maxLength: 12 })
   .map((pairs) => pairs.flat().join(''));
 const OPTIONS = { seed: 1, numRuns: 5000 };
 

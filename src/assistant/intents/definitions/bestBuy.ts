@@ -45,9 +45,9 @@ function createUnitPrice(price: Rational, unit: Unit | null, decimalPlaces: numb
   );
 }
 
-function describeItem({ price, quantity, unit }: PricedItem): string {
-  const size = [toInputText(quantity, '.'), unit?.symbol].filter(Boolean).join(' ');
-  return `${size} for ${price.toFixed(2)}`;
+function describeItem({ price, quantity, unit }: PricedItem, decimalSeparator: '.' | ','): string {
+  const size = [toInputText(quantity, decimalSeparator), unit?.symbol].filter(Boolean).join(' ');
+  return `${size} for ${price.toFixed(2).replace('.', decimalSeparator)}`;
 }
 
 function calculateBestBuy(input: IntentInput): Calculation {
@@ -55,19 +55,22 @@ function calculateBestBuy(input: IntentInput): Calculation {
   const comparison = compareUnitPrices(items);
   if (!comparison.ok) throw new AnswerError('These sizes measure different things');
   const { unit, unitPrices, cheapestIndexes, decimalPlaces } = comparison;
+  const { decimalSeparator } = input.context;
   const [cheapestIndex] = cheapestIndexes;
   const toolItems = items.slice(0, MAX_BEST_BUY_ITEM_COUNT).map((item) => ({
     price: toInputText(item.price, '.'),
     quantity: toInputText(item.quantity, '.'),
     unitId: item.unit?.id ?? null,
   }));
-  const cheapestItems = cheapestIndexes.map((index) => describeItem(items[index]));
+  const cheapestItems = cheapestIndexes.map((index) =>
+    describeItem(items[index], decimalSeparator),
+  );
   return {
     caption: `${cheapestItems.length > 1 ? 'Tied' : 'Best buy'}: ${cheapestItems.join(' and ')}`,
     results: [createUnitPrice(unitPrices[cheapestIndex], unit, decimalPlaces)],
     values: [toDecimalText(unitPrices[cheapestIndex])],
     details: items.map((item, index) => ({
-      label: describeItem(item),
+      label: describeItem(item, decimalSeparator),
       value: createUnitPrice(unitPrices[index], unit, decimalPlaces),
     })),
     tool: { toolId: 'best-buy', inputs: { items: toolItems } },

@@ -1,7 +1,7 @@
 import {
   collectVariableNames,
   evaluateNode,
-  formatNumber,
+  formatValue,
   DEFAULT_FORMAT_OPTIONS,
   getSign,
   serializeValue,
@@ -50,11 +50,17 @@ function createFormulaError(error: FormulaError): AnswerError {
   }
 }
 
-function createRoot(variableName: string, { real, imaginary }: EquationRoot): AnswerValue {
+function createRoot(
+  variableName: string,
+  { real, imaginary }: EquationRoot,
+  decimalSeparator: '.' | ',',
+): AnswerValue {
   if (imaginary === null) return { ...createNumber(real), prefix: `${variableName} = ` };
   const operator = getSign(imaginary) < 0 ? '−' : '+';
-  const magnitude = formatNumber(toRational(imaginary).abs(), DEFAULT_FORMAT_OPTIONS);
-  return { ...createNumber(real, `${operator} ${magnitude}i`), prefix: `${variableName} = ` };
+  const options = { ...DEFAULT_FORMAT_OPTIONS, groupSeparator: '', decimalSeparator } as const;
+  const magnitude = formatValue(toRational(imaginary).abs(), options);
+  const prefix = `${variableName} ${magnitude.isRounded ? '≈' : '='} `;
+  return { ...createNumber(real, `${operator} ${magnitude.text}i`), prefix };
 }
 
 async function solveSingleEquation(input: IntentInput, source: string): Promise<Calculation> {
@@ -86,7 +92,9 @@ async function solveSingleEquation(input: IntentInput, source: string): Promise<
   const intervals = solution.intervals.map(({ start, end }) =>
     createText(`${start} ≤ ${variableName} ≤ ${end}`),
   );
-  const roots = solution.roots.map((root) => createRoot(variableName, root));
+  const roots = solution.roots.map((root) =>
+    createRoot(variableName, root, input.context.decimalSeparator),
+  );
   const isComplex = solution.roots.some(({ imaginary }) => imaginary !== null);
   const values = isComplex ? ['no real solution'] : undefined;
   return { ...calculation, results: [...roots, ...intervals], values };
