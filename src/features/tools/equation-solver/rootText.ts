@@ -2,12 +2,13 @@ import {
   calculateGcd,
   evaluateFormula,
   formatInteger,
-  formatValue,
   type FormatOptions,
+  formatValue,
   getExactRational,
   getSign,
   type Numeric,
   Rational,
+  toFractionText,
 } from '../../../engine';
 import type { EquationRoot, QuadraticMethod } from '../../../math/equations/equationSolution';
 import type { SolutionLine } from './solverEvaluation';
@@ -21,7 +22,7 @@ const MAX_APPROXIMATE_PRECISION = 10;
 export function formatRational(value: Rational, options: FormatOptions): string {
   const { text, isRounded, fraction } = formatValue(value, { ...options, notation: 'auto' });
   if (!isRounded || !fraction) return text;
-  return `${fraction.isNegative ? '−' : ''}${fraction.numerator}/${fraction.denominator}`;
+  return toFractionText(fraction);
 }
 
 function formatImaginaryTerm(magnitudeText: string): string {

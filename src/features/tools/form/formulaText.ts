@@ -6,20 +6,16 @@ import {
   toInputText,
   type Token,
   tokenizeExpression,
+  toSuperscript,
 } from '../../../engine';
 import { type FormulaError, substituteLongNames } from '../../../math/equations/formula';
 
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
 /** A word, with the digits that follow it without a sign. */
 const WORD_PATTERN = /[a-z]\w*(?: +\d+)?/gi;
 /** Copying x² from a web page often gives x2. An e starts the exponent of a number. */
 const LETTER_WITH_DIGITS_PATTERN = /^[a-df-z] *\d+$/i;
 const TRIGONOMETRY_PATTERN = /(sin|cos|tan|sec|csc|cot)(?!h)/i;
-
-export function toSuperscript(digits: string): string {
-  return digits.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]);
-}
 
 export function toSubscript(digits: string): string {
   return digits.replace(/\d/g, (digit) => SUBSCRIPT_DIGITS[Number(digit)]);

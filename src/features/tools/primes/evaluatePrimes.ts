@@ -1,4 +1,4 @@
-import { formatInteger, type FormatOptions } from '../../../engine';
+import { formatInteger, type FormatOptions, toSuperscript } from '../../../engine';
 import type { Computation } from '../../../math/computation';
 import { countDivisors, listDivisors, sumDivisors } from '../../../math/number-theory/divisors';
 import { factorize, type PrimeFactor } from '../../../math/number-theory/factorization';
@@ -9,7 +9,6 @@ import {
 } from '../../../math/number-theory/primality';
 import type { ToolInputs } from '../../../tool-catalog';
 import { FormReader } from '../form/FormReader';
-import { toSuperscript } from '../form/formulaText';
 import type { NumberRule } from '../form/numberRules';
 import type { ToolContext, ToolEvaluation } from '../form/toolEvaluation';
 
