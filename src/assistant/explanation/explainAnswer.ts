@@ -104,10 +104,14 @@ function listDetails({ answer, formatOptions }: AnswerTopic): string | null {
   return lines.length > 0 ? lines.join('\n') : null;
 }
 
+/** Skips words such as "half", which the calculation may use in the form of a constant. */
 function describeUnusedNumbers({ question, candidate }: AnswerTopic): string | null {
-  const texts = candidate.quantities.flatMap(({ status, span }) =>
-    status === 'unused' && span ? [`“${question.slice(span.start, span.end)}”`] : [],
-  );
+  const texts = candidate.quantities
+    .flatMap(({ status, span }) =>
+      status === 'unused' && span ? [question.slice(span.start, span.end)] : [],
+    )
+    .filter((text) => /\d/.test(text))
+    .map((text) => `“${text}”`);
   if (texts.length === 0) return null;
   return `The question’s ${texts.join(' and ')} ${texts.length === 1 ? 'is' : 'are'} not needed for this.`;
 }

@@ -112,7 +112,8 @@ function getConnective(index: number, stepCount: number): string {
 }
 
 function formatOperand(value: Value, options: FormatOptions): string {
-  const { text, isRounded, fraction } = formatValue(value, options);
+  const { text, isRounded, fraction, exactForm } = formatValue(value, options);
+  if (exactForm) return exactForm.text;
   if (!isRounded || !fraction || hasLongDenominator(value, options)) return text;
   return toFractionText(fraction);
 }

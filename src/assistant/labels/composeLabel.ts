@@ -62,10 +62,12 @@ function listAnswerLabels(question: string, candidate: Candidate, caption: strin
   if (candidate.intent === 'word_arithmetic') {
     return listWordProblemLabels(question, candidate, caption, findMentionsOf(quantities));
   }
+  // The first amount is what the question is about, and later ones are fees and extras.
+  const mainAmounts = quantities.filter(({ kind }) => kind !== 'percent').slice(0, 1);
   return listIntentLabels(
     candidate,
     quantities,
-    findMentionsOf(quantities.filter(({ kind }) => kind === 'money')),
+    findMentionsOf(mainAmounts.filter(({ kind }) => kind === 'money')),
   );
 }
 
@@ -85,7 +87,9 @@ function listWordProblemLabels(
   const others = mentions.filter(
     ({ noun }) => !caption.toLowerCase().includes(noun?.split(/ (?:per|of) /)[0] ?? ''),
   );
-  const count = others.find(({ isCount, noun }) => isCount && !noun?.includes(' per '));
+  const count = others.find(
+    ({ isCount, noun }) => isCount && noun?.split(' ').some(isPlural) && !noun.includes(' per '),
+  );
   const subject = count
     ? `${question.slice(count.start, count.end).toLowerCase()} ${count.noun}`
     : [...new Set(others.map(({ noun }) => noun))].slice(0, 2).join(' and ');
@@ -129,7 +133,7 @@ function listIntentLabels(
     : firstValues.map((_, index) => firstValues.slice(0, firstValues.length - index).join(', '));
   return [
     ...topics.map((topic) => `${topic}: ${title.toLowerCase()}`),
-    ...valueLists.map((list) => `${title}: ${list}`),
+    ...valueLists.map((list) => `${title}${title.endsWith('?') ? '' : ':'} ${list}`),
     title,
   ];
 }

@@ -75,7 +75,12 @@ export function readSubject(words: Word[], numberIndex: number): string | null {
   const isRecipient =
     isUnlinked &&
     (governor?.wordClass === 'verb' || ['at', 'in', 'on', 'each'].includes(governor?.text ?? ''));
-  return isRecipient ? null : joinWords(phrase);
+  // A word before "64 by 125" is a command, however it is spelled.
+  const isCommand =
+    isUnlinked &&
+    ['by', 'from'].includes(words[numberIndex + 1]?.text) &&
+    words[numberIndex + 2]?.wordClass === 'number';
+  return isRecipient || isCommand ? null : joinWords(phrase);
 }
 
 /** Reads "groceries" from "$40 on groceries". */
