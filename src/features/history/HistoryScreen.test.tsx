@@ -20,7 +20,7 @@ const LOAN = createEntry({
 
 async function renderHistory(options = {}) {
   const app = await renderApp({ route: '/history', entries: [SUM, RENT, LOAN], ...options });
-  await waitFor(() => expect(screen.queryByLabelText('Loading history')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Loading history')).not.toBeOnTheScreen());
   return app;
 }
 
@@ -30,7 +30,7 @@ function findRow(name, role = 'button') {
 
 async function deleteRow(name) {
   fireEvent(await findRow(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
-  await waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen());
 }
 
 async function search(user, query) {
@@ -104,7 +104,7 @@ describe('search and filters', () => {
 
     await search(user, '1,199.10');
 
-    await waitFor(() => expect(screen.queryByText('2 + 2')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('2 + 2')).not.toBeOnTheScreen());
     expect(screen.getByText('200,000 at 6%, 30 yr')).toBeOnTheScreen();
   });
 
@@ -113,7 +113,7 @@ describe('search and filters', () => {
 
     await user.press(screen.getByRole('radio', { name: 'Pinned' }));
 
-    await waitFor(() => expect(screen.queryByText('2 + 2')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('2 + 2')).not.toBeOnTheScreen());
     expect(screen.getByText('1,450 × 12')).toBeOnTheScreen();
   });
 
@@ -145,7 +145,7 @@ describe('undo and redo', () => {
 
     await pressButton(user, 'Redo history change');
 
-    await waitFor(() => expect(screen.queryByText('2 + 2')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('2 + 2')).not.toBeOnTheScreen());
   });
 });
 
@@ -291,7 +291,7 @@ it('applies retention when the app resumes', async () => {
       listener('active');
   });
 
-  await waitFor(() => expect(screen.queryByText('2 + 2')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('2 + 2')).not.toBeOnTheScreen());
   expect(screen.getByText('1,450 × 12')).toBeOnTheScreen();
 });
 

@@ -44,6 +44,11 @@ export function formatEntryInput(entry: HistoryEntrySummary, options: FormatOpti
   return entry.kind === 'calc' ? formatExpression(entry.input, options) : entry.input;
 }
 
+/** Uses no-break spaces in `x = 2`, so that a list of roots wraps only between them. */
+function joinEqualities(text: string): string {
+  return text.replace(/ ([=≈]) /g, '\u00a0$1\u00a0');
+}
+
 function toFormattedText(text: string): FormattedValue {
   return {
     text,
@@ -62,7 +67,7 @@ export function formatEntryResult(
 ): FormattedValue {
   const storedText = getEntryValue(entry);
   if (entry.resultFormat === 'text' || storedText === null)
-    return toFormattedText(entry.resultText);
+    return toFormattedText(joinEqualities(entry.resultText));
   const value = deserializeValue(storedText);
   if (entry.resultFormat === 'money') return toFormattedText(formatMoney(value, options));
   const formatted = formatValue(value, options);

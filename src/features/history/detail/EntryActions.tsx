@@ -63,7 +63,7 @@ export function EntryActions({ entry, details }: EntryActionsProps): ReactNode {
 
   function copyResult(): void {
     const { text } = formatEntryResult(entry, removeGrouping(formatOptions));
-    copyText(toAsciiMinus(text));
+    copyText(toAsciiMinus(entry.resultFormat === 'text' ? entry.resultText : text));
   }
 
   return (

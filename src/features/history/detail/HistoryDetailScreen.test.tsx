@@ -180,7 +180,7 @@ describe('label', () => {
 
     await renderDetail(RENT, { database });
 
-    expect(screen.queryByRole('button', { name: 'Suggest label' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Suggest label' })).not.toBeOnTheScreen();
   });
 });
 
