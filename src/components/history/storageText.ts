@@ -3,7 +3,7 @@ import { formatInteger, type FormatOptions } from '../../engine';
 
 export const DATABASE_FAILURE_MESSAGES: Record<DatabaseFailure, string> = {
   open_failed: 'Your saved data couldn’t be opened. Close the app and open it again.',
-  corrupt: 'Your saved data is damaged and can’t be read. Reinstalling the app starts afresh.',
+  corrupt: 'Your saved data is damaged. To start again with an empty history, reinstall the app.',
   newer_version: 'Your data was saved by a newer version of this app. Update the app to see it.',
   migration_failed:
     'Your saved data couldn’t be updated. Free up some storage, then open the app again.',
