@@ -15,7 +15,7 @@ import { suggestTool } from './suggestTool';
 const PURCHASE = 'I bought {quantity=4} pens at {price=4} each and paid with {payment=20}. Change?';
 const PURCHASE_OPTIONS = { formula: '#2-#0*#1' };
 
-function correct(candidate, role, text) {
+function correctRole(candidate, role, text) {
   const index = candidate.quantities.findIndex((quantity) => quantity.role === role);
   return correctQuantity(candidate, index, text, QUESTION_CONTEXT);
 }
@@ -25,6 +25,33 @@ describe('buildCandidate', () => {
     expect(interpretAnnotated('word_arithmetic', PURCHASE, PURCHASE_OPTIONS).expression).toBe(
       '20-4*4',
     );
+  });
+
+  it.each([
+    ['$5 less 3 pens at 75 cents', '#0-#1*#2', '5-3*(75/100)'],
+    ['2 km and then 500 meters', '#0+#1', '2+(500/1000)'],
+    ['20 minutes and then 2 hours', '#0+#1', '20+(2*60)'],
+    ['3 meters cut into 50 cm pieces', 'floor(#0/#1)', 'floor(3/(50/100))'],
+  ])('converts the operands of "%s" to one unit', (question, formula, expected) => {
+    expect(interpretAnnotated('word_arithmetic', question, { formula }).expression).toBe(expected);
+  });
+
+  it.each([
+    ['8 pens at 75 cents', '#0*#1', '8*75'],
+    ['5 ml for each of 3 liters', '#0*#1', '5*3'],
+    ['120 minutes over 4 days', '#0/#1', '120/4'],
+    ['2 liters in 250 ml cups', '#0/#1*1000', '2/250*1000'],
+  ])('keeps the units of "%s"', (question, formula, expected) => {
+    expect(interpretAnnotated('word_arithmetic', question, { formula }).expression).toBe(expected);
+  });
+
+  it.each([
+    ['sine of 30 degrees', 'rad', 'sin(30°)'],
+    ['sine of 2 radians', 'deg', 'sin(2*180/pi)'],
+  ])('converts the angle of "%s" to the angle unit %s', (question, angleUnit, expected) => {
+    const options = { formula: 'sin(#0)', context: { angleUnit } };
+
+    expect(interpretAnnotated('word_arithmetic', question, options).expression).toBe(expected);
   });
 
   it('marks a number without a role as unused', () => {
@@ -122,7 +149,7 @@ describe('correctQuantity', () => {
   it('replaces only the corrected one of two equal operands', () => {
     const candidate = interpretAnnotated('word_arithmetic', PURCHASE, PURCHASE_OPTIONS);
 
-    expect(correct(candidate, 'price', '$3.75').candidate.expression).toBe('20-4*3.75');
+    expect(correctRole(candidate, 'price', '$3.75').candidate.expression).toBe('20-4*3.75');
   });
 
   it('corrects an interpretation that has no formula', () => {
@@ -131,13 +158,24 @@ describe('correctQuantity', () => {
       formula: undefined,
     };
 
-    expect(correct(candidate, 'payment', '50').candidate.expression).toBe('50-4*4');
+    expect(correctRole(candidate, 'payment', '50').candidate.expression).toBe('50-4*4');
+  });
+
+  it('replaces a percentage with an amount of money', () => {
+    const candidate = interpretAnnotated(
+      'loan_payment',
+      '{principal=9000}, {down_payment=20%} down',
+    );
+
+    const { quantities } = correctRole(candidate, 'down_payment', '$500').candidate;
+
+    expect(quantities[1]).toMatchObject({ kind: 'money', value: '500' });
   });
 
   it('supplies a missing value', () => {
     const candidate = interpretAnnotated('tip_amount', 'tip on {bill=80}');
 
-    expect(correct(candidate, 'tip_rate', '18 %').candidate.expression).toBe('80*18%');
+    expect(correctRole(candidate, 'tip_rate', '18 %').candidate.expression).toBe('80*18%');
   });
 
   it.each([
@@ -150,7 +188,7 @@ describe('correctQuantity', () => {
     ['base_convert', '{value=12}', 'target_base', 'hex', 'Hexadecimal'],
     ['solve_equation', 'solve for x', 'equation', '2x+3=7', '2x + 3 = 7'],
   ])('%s "%s" reads %s from "%s"', (intent, question, role, text, expectedText) => {
-    const { quantities } = correct(interpretAnnotated(intent, question), role, text).candidate;
+    const { quantities } = correctRole(interpretAnnotated(intent, question), role, text).candidate;
 
     const quantity = quantities.find((other) => other.role === role);
     expect(formatQuantity(quantity, DEFAULT_FORMAT_OPTIONS)).toBe(expectedText);
@@ -159,7 +197,7 @@ describe('correctQuantity', () => {
   it('names the expected input when the text is not one', () => {
     const candidate = interpretAnnotated('date_diff', 'days until my trip');
 
-    expect(correct(candidate, 'end_date', 'soon')).toEqual({
+    expect(correctRole(candidate, 'end_date', 'soon')).toEqual({
       ok: false,
       message: 'Enter a date, like March 9, 2027',
     });

@@ -8,6 +8,7 @@ import type { Candidate, Quantity } from '../interpretation';
 import { labelAnswer } from '../labels/labelAnswer';
 import { labelQuantity } from '../labels/labelQuantity';
 import { completeCandidate } from './completeCandidate';
+import { convertStatedPeriod } from './convertStatedPeriod';
 import { readEntity, readEntityForRole } from './createQuantity';
 import { resolveUnit } from './resolveUnits';
 import { resolveYears } from './resolveYears';
@@ -98,7 +99,8 @@ function readRoles(
     const value = role && readEntityForRole(entity, resolveUnit(entity, usedEntities), role);
     const isRepeated = quantities.some((quantity) => quantity.role === roleId);
     if (!value || (isRepeated && !role.isRepeatable)) return null;
-    quantities.push({ ...value, label: role.label, role: roleId, span: entity.span });
+    const convertedValue = convertStatedPeriod(value, roleId, question.slice(entity.span.end));
+    quantities.push({ ...convertedValue, label: role.label, role: roleId, span: entity.span });
   }
   return { quantities, conceptId: conceptId ?? undefined };
 }

@@ -1,12 +1,12 @@
-import { Rational, toInputText } from '../../engine';
-import { convertUnit, getUnit } from '../../math/units';
 import type { QuestionContext } from '../assistant';
 import { AnswerError } from '../intents/answerError';
 import type { Intent } from '../intents/intent';
-import { getOperandSource, IntentInput } from '../intents/intentInput';
+import { IntentInput } from '../intents/intentInput';
 import { getIntent } from '../intents/registry';
 import type { Role } from '../intents/role';
 import type { Candidate, Quantity } from '../interpretation';
+import { convertComparedValues } from './convertComparedValues';
+import { fillFormula } from './fillFormula';
 
 /** The kind of value that the user enters for a role type with no kind of the same name. */
 const MISSING_VALUE_KINDS: Partial<Record<Role['type'], string>> = {
@@ -32,27 +32,6 @@ function listAddedQuantities(role: Role, input: IntentInput): Quantity[] {
   }));
 }
 
-/** Returns the factor, such as `/12`, that converts a length to the unit of the first length. */
-function getLengthFactor({ unitId }: Quantity, quantities: readonly Quantity[]): string {
-  const firstUnit = quantities
-    .flatMap((quantity) => (quantity.unitId && !quantity.status ? [getUnit(quantity.unitId)] : []))
-    .find(({ category }) => category === 'length');
-  if (!unitId || !firstUnit || unitId === firstUnit.id) return '';
-  const factor = convertUnit(Rational.ONE, firstUnit, getUnit(unitId));
-  return factor.ok ? `/(${toInputText(factor.value, '.')})`.replace(/\((\d+)\)/, '$1') : '';
-}
-
-function fillFormula(formula: string, quantities: readonly Quantity[], intent: Intent): string {
-  return formula.replace(/#(\d+)/g, (_, index: string) => {
-    const quantity = quantities[Number(index)];
-    if (formula === `#${index}` && quantity.kind !== 'percent') return String(quantity.value);
-    const source = getOperandSource(quantity);
-    if (quantity.kind === 'percent') return `${source}%`;
-    const lengthFactor = intent.hasCommonLengthUnit ? getLengthFactor(quantity, quantities) : '';
-    return lengthFactor === '' ? source : `(${source}${lengthFactor})`;
-  });
-}
-
 /** A value that is out of range has no expression; computeAnswer then reports the cause. */
 function findExpression(intent: Intent, input: IntentInput): string | null {
   try {
@@ -69,11 +48,11 @@ export function completeCandidate(candidate: Candidate, context: QuestionContext
   if (intent.usesExpression) {
     const { formula, quantities } = candidate;
     return formula
-      ? { ...candidate, expression: fillFormula(formula, quantities, intent) }
+      ? { ...candidate, expression: fillFormula(formula, quantities, intent, context.angleUnit) }
       : candidate;
   }
 
-  const quantities = candidate.quantities.filter(
+  const quantities = convertComparedValues(candidate.quantities, intent, context).filter(
     ({ status }) => status !== 'assumed' && status !== 'missing',
   );
   for (const role of intent.roles) {

@@ -62,7 +62,8 @@ function readNumber(
   const isPercentField = quantity.kind === 'percent';
   const parsed = parseNumberInput(text, { decimalSeparator, isPercentField, context });
   const hasNewPercentSign = !isPercentField && text.endsWith('%');
-  if (!parsed.ok || hasNewPercentSign) {
+  const hasNewCurrencySign = isPercentField && /[$€£¥₹]/.test(text);
+  if (!parsed.ok || hasNewPercentSign || hasNewCurrencySign) {
     const value = readSingleEntity(text, role, context);
     if (value) return { ok: true, value };
     return { ok: false, message: 'Enter a number', error: parsed.ok ? undefined : parsed.error };

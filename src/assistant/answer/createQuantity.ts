@@ -88,6 +88,7 @@ export function readEntityForRole(
     case 'measure': {
       const measureUnit = unit ?? (role.defaultUnitId ? getUnit(role.defaultUnitId) : null);
       if (entity.kind === 'money' && role.defaultUnitId) return null;
+      if (entity.kind === 'money') return readMoney(written);
       if (!measureUnit) return written;
       return createMeasureValue(entity.kind === 'unit' ? '1' : value, measureUnit);
     }
@@ -102,6 +103,6 @@ export function readEntityForRole(
     case 'radix':
       return createValue('radix', value);
     default:
-      return written;
+      return entity.kind === 'money' ? readMoney(written) : written;
   }
 }

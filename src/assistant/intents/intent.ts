@@ -23,6 +23,8 @@ export interface Intent {
   usesExpression?: boolean;
   /** True when the decoded expression needs all lengths in one unit. */
   hasCommonLengthUnit?: boolean;
+  /** True when the intent orders its values, so that 70% beside 3/4 is 0.7 rather than 70. */
+  ranksValues?: boolean;
   /** Returns engine source whose value is the primary result before rounding. */
   getExpression?: (input: IntentInput) => string | null;
   /** Absent when the intent has no calculated answer. Throws AnswerError or RangeError. */

@@ -130,10 +130,24 @@ const ANSWERS = [
   ['larger_check', 'is {value=3/7} more than {other=2/5}', 'Yes'],
   ['number_pair', 'sum {sum=30} and difference {difference=6}', '18, 12'],
   ['unit_price', '{size=2 lb} for {price=8} per {target_unit=ounce}', '0.25 per oz'],
+  ['percent_change', '{old_value=45 minutes} to {new_value=1 hour}', '33.33%'],
+  ['percent_change', '{old_value=80 cents} to {new_value=$1.20}', '50%'],
+  ['percent_change', 'from {old_value=20} to {new_value=25%}', '25%'],
+  ['percent_ratio', '{part=50 cents} of {whole=$2}', '25%'],
+  ['percent_whole', '{part=50 cents} is {rate=10%} of what', '5.00'],
+  ['mean', '{value=45 minutes, 1 hour and 30 minutes}', '45'],
+  ['maximum', '{value=3/4} or {value=70%}', '0.75'],
+  ['larger_check', 'is {value=5 km} more than {other=4000 meters}', 'Yes'],
+  ['ratio_simplify', '{ratio_part=2 kg} to {ratio_part=500 g}', '4 : 1'],
+  ['loan_payment', '{principal=5000} at {interest_rate=2%} per month for {term=12 months}', '472.80'],
+  ['loan_payment', '{principal=200,000}, {term=30 years}, {interest_rate=6%} monthly payment', '1,199.10'],
+  ['loan_principal', '{payment=300} a week at {interest_rate=0%} for {term=2 years}', '31,200.00'],
+  ['loan_time_saved', '{principal=1,200} at {interest_rate=0%} for {term=12 months} with {extra_payment=1,200} a year', '6 months'],
 ];
 
 // prettier-ignore
 const REFUSALS = [
+  ['discount_price', '{discount_rate=150%} off {price=80}', 'A discount can’t be over 100%'],
   ['unit_convert', '{amount=5 kg} in {target_unit=miles}', 'Can’t convert mass to length'],
   ['tip_split', '{bill=80} for {people=2.5}', 'People must be a whole number from 1 to 1,000'],
   ['loan_payment', '{principal=9000} at {interest_rate=5%} for {term=80 years}', 'The term must be from 1 month to 50 years'],
@@ -164,6 +178,17 @@ describe('intent calculations', () => {
     });
 
     expect(formatAnswerResult(answer, FORMAT_OPTIONS)).toBe('30 ft²');
+  });
+
+  it.each([
+    ['deg', '45°'],
+    ['rad', '0.7854 rad'],
+  ])('gives an inverse tangent in the angle unit %s', async (angleUnit, expectedText) => {
+    const options = { formula: 'atan(#0/#1)', context: { angleUnit } };
+
+    const answer = await answerAnnotated('angle', 'rise 3 and run 3', options);
+
+    expect(formatAnswerResult(answer, FORMAT_OPTIONS)).toBe(expectedText);
   });
 
   it('offers no link when the tool would refuse the term', async () => {

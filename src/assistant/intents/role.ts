@@ -30,6 +30,8 @@ interface RoleOptions {
   /** Asks for a missing value. Defaults to "What is the <label>?". */
   prompt?: string;
   isRepeatable?: boolean;
+  /** True when the values of all such roles of an intent are converted to one unit. */
+  isCompared?: boolean;
   /** How many values the calculation needs; defaults to 1. */
   minCount?: number | ((input: IntentInput) => number);
   /** The value that is shown as assumed when the question has none. */

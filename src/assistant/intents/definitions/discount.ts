@@ -1,4 +1,6 @@
+import { Rational } from '../../../engine';
 import { applyDiscount, reverseDiscount } from '../../../math/finance';
+import { AnswerError } from '../answerError';
 import { createMoney, createPercent } from '../answerValues';
 import type { Calculation, Intent } from '../intent';
 import type { IntentInput } from '../intentInput';
@@ -8,8 +10,14 @@ const PRICE = defineRole('price', 'Original price', 'money');
 const SALE_PRICE = defineRole('sale_price', 'Sale price', 'money');
 const DISCOUNT_RATE = defineRole('discount_rate', 'Discount', 'percent');
 
+function getDiscountPercent(input: IntentInput): Rational {
+  const percent = input.getNumber('discount_rate');
+  if (percent.compare(Rational.HUNDRED) > 0) throw new AnswerError('A discount can’t be over 100%');
+  return percent;
+}
+
 function calculateDiscount(input: IntentInput, isSavingPrimary: boolean): Calculation {
-  const breakdown = applyDiscount(input.getNumber('price'), input.getNumber('discount_rate'));
+  const breakdown = applyDiscount(input.getNumber('price'), getDiscountPercent(input));
   const price = { label: 'You pay', value: createMoney(breakdown.finalPrice) };
   const saving = { label: 'You save', value: createMoney(breakdown.discount) };
   const [primary, secondary] = isSavingPrimary ? [saving, price] : [price, saving];
@@ -48,7 +56,7 @@ export const DISCOUNT_INTENTS: Intent[] = [
     calculate: (input) => {
       const { originalPrice, discount } = reverseDiscount(
         input.getNumber('sale_price'),
-        input.getNumber('discount_rate'),
+        getDiscountPercent(input),
       );
       return {
         caption: 'Original price',

@@ -75,6 +75,12 @@ function defineGeometryIntent(id: string, title: string, exponent: '' | '²' | '
   return { ...defineIntent(id, title, title, 'number', getUnitText), hasCommonLengthUnit: true };
 }
 
+/** An inverse trigonometric function returns the unit of the angle setting. */
+function getAngleUnitText({ candidate, context }: IntentInput): string {
+  const hasInverseFunction = /\ba(?:sin|cos|tan)\(/.test(candidate.expression ?? '');
+  return hasInverseFunction && context.angleUnit === 'rad' ? 'rad' : '°';
+}
+
 export const EXPRESSION_INTENTS: Intent[] = [
   defineIntent('word_arithmetic', 'Calculation', 'Answer', 'number'),
   defineIntent('percent_chain', 'Percentages in steps', 'Result', 'number'),
@@ -99,7 +105,7 @@ export const EXPRESSION_INTENTS: Intent[] = [
   defineIntent('slope', 'Slope', 'Slope', 'number'),
   defineIntent('proportion', 'Proportion', 'Missing value', 'number'),
   defineIntent('fraction_arithmetic', 'Fractions', 'Result', 'fraction'),
-  defineIntent('angle', 'Angle', 'Angle', 'number', () => '°'),
+  defineIntent('angle', 'Angle', 'Angle', 'number', getAngleUnitText),
   defineGeometryIntent('length', 'Length', ''),
   defineGeometryIntent('perimeter', 'Perimeter', ''),
   defineGeometryIntent('circumference', 'Circumference', ''),

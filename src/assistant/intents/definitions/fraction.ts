@@ -22,6 +22,7 @@ const FRACTION_ROLES = [
 ];
 const RATIO_PARTS = defineRole('ratio_part', 'Ratio part', 'number', {
   isRepeatable: true,
+  isCompared: true,
   minCount: 2,
 });
 
@@ -67,9 +68,10 @@ function defineComparison(id: string, adjective: string, expectedSign: 1 | -1): 
   return {
     id,
     title: `Is it ${adjective.toLowerCase()}?`,
+    ranksValues: true,
     roles: [
-      defineRole('value', 'Number', 'number'),
-      defineRole('other', 'Compared with', 'number'),
+      defineRole('value', 'Number', 'number', { isCompared: true }),
+      defineRole('other', 'Compared with', 'number', { isCompared: true }),
     ],
     calculate: (input) => {
       const difference = input.getNumber('value').subtract(input.getNumber('other'));

@@ -111,8 +111,8 @@ export const INTEREST_INTENTS: Intent[] = [
     id: 'growth_rate',
     title: 'Yearly growth rate',
     roles: [
-      defineRole('old_value', 'Starting value', 'number'),
-      defineRole('new_value', 'Final value', 'number'),
+      defineRole('old_value', 'Starting value', 'number', { isCompared: true }),
+      defineRole('new_value', 'Final value', 'number', { isCompared: true }),
       TERM,
     ],
     getExpression: (input) =>

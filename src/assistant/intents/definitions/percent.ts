@@ -20,8 +20,8 @@ const BASE = defineRole('base', 'Amount', 'number');
 const PART = defineRole('part', 'Part', 'number');
 /** The whole may be a bare unit, as in "6 hours of a day". */
 const WHOLE = defineRole('whole', 'Whole', 'measure');
-const OLD_VALUE = defineRole('old_value', 'Old value', 'number');
-const NEW_VALUE = defineRole('new_value', 'New value', 'number');
+const OLD_VALUE = defineRole('old_value', 'Old value', 'number', { isCompared: true });
+const NEW_VALUE = defineRole('new_value', 'New value', 'number', { isCompared: true });
 
 /** Returns value as money when the quantity of role is money. */
 function createAmount(input: IntentInput, role: string, value: Rational): NumericAnswerValue {

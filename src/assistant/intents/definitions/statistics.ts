@@ -8,6 +8,7 @@ import { defineRole } from '../role';
 
 const VALUES = defineRole('value', 'Value', 'number', {
   isRepeatable: true,
+  isCompared: true,
   minCount: 2,
   prompt: 'Which number should be included?',
 });
@@ -79,8 +80,14 @@ export const STATISTICS_INTENTS: Intent[] = [
   defineStatistic('median', 'Median', ({ median }) => [median], createCall('median')),
   defineStatistic('mode', 'Mode', ({ modes }) => modes),
   defineStatistic('range', 'Range', ({ range }) => [range]),
-  defineStatistic('maximum', 'Largest', ({ max }) => [max], createCall('max')),
-  defineStatistic('minimum', 'Smallest', ({ min }) => [min], createCall('min')),
+  {
+    ...defineStatistic('maximum', 'Largest', ({ max }) => [max], createCall('max')),
+    ranksValues: true,
+  },
+  {
+    ...defineStatistic('minimum', 'Smallest', ({ min }) => [min], createCall('min')),
+    ranksValues: true,
+  },
   defineStatistic(
     'sample_deviation',
     'Sample standard deviation',
