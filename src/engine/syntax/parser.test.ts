@@ -24,6 +24,17 @@ it.each([
 });
 
 it.each([
+  ['log2.5', false, '2.5'],
+  ['log10.5', false, '10.5'],
+  ['log25', true, '25'],
+  ['log100', true, '100'],
+])('reads every digit of %s as the argument of log', (source, singleLetterVariables, text) => {
+  const { node } = parseExpression(source, { singleLetterVariables });
+
+  expect(node).toMatchObject({ name: 'log', args: [{ text }] });
+});
+
+it.each([
   ['', 'incomplete'],
   ['2E', 'incomplete'],
   ['2+.', 'incomplete'],

@@ -29,7 +29,8 @@ export interface SyntaxOptions {
 
 // An upper-case E with no digits yet belongs to the number, which is then incomplete.
 const NUMBER_PATTERN = /(?:\d+\.?\d*|\.\d*)(?:[Ee][+\-−]?\d+|E(?![A-Za-z])[+\-−]?)?/y;
-const WORD_PATTERN = /[A-Za-z]\w*/y;
+// In `log25` and `log10.5`, the digits are the argument and not part of the name log2 or log10.
+const WORD_PATTERN = /log(?=(?:2|10)\.?\d)|[a-z]\w*/iy;
 const VALUE_PATTERN = /\{[^{}]*\}/y;
 const WHITESPACE_PATTERN = /\s/;
 
