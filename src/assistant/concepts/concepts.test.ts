@@ -3,7 +3,7 @@ import { CONCEPT_IDS, getConcept } from './concepts';
 
 const CONCEPTS = CONCEPT_IDS.map(getConcept);
 
-function evaluate(source) {
+function evaluateSource(source) {
   const evaluation = evaluateExpression(source, { angleUnit: 'deg' });
   if (!evaluation.ok) throw new Error(`${source} failed with ${evaluation.error.code}`);
   return toNumber(evaluation.value);
@@ -18,7 +18,7 @@ describe('concept library', () => {
   it.each(CONCEPTS.filter(({ example }) => !example.result.startsWith('≈')))(
     'states the exact value of the example of $id',
     ({ example }) => {
-      expect(evaluate(`(${example.expression})-(${example.result})`)).toBe(0);
+      expect(evaluateSource(`(${example.expression})-(${example.result})`)).toBe(0);
     },
   );
 
@@ -27,7 +27,9 @@ describe('concept library', () => {
     ({ example }) => {
       const decimalPlaceCount = example.result.split('.')[1].length;
 
-      expect(`≈${evaluate(example.expression).toFixed(decimalPlaceCount)}`).toBe(example.result);
+      expect(`≈${evaluateSource(example.expression).toFixed(decimalPlaceCount)}`).toBe(
+        example.result,
+      );
     },
   );
 

@@ -9,7 +9,6 @@ import {
 } from './integers';
 
 const DECIMAL_PATTERN = /^([+-]?)(\d*)\.?(\d*)(?:[eE]([+-]?\d+))?$/;
-/** The digits of such a decimal, and its power of ten, are safe integers. */
 /** Doubles hold every integer of this many digits exactly. */
 const MAX_SHORT_DECIMAL_LENGTH = 15;
 const ZERO_CHARACTER_CODE = '0'.charCodeAt(0);

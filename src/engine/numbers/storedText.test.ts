@@ -2,7 +2,7 @@ import { evaluateValue } from '../../../test/evaluateValue';
 import { toDecimalText } from './digits';
 import { isStoredValue, serializeValue } from './storedText';
 
-function store(source, context) {
+function serializeResult(source, context) {
   return serializeValue(evaluateValue(source, context));
 }
 
@@ -13,28 +13,28 @@ it.each([
   ['-π/3', '-1/3*pi'],
   ['ln(2)', '~6.9314718055994530941723212145817656807550013436026E-1'],
 ])('stores %s as %s', (source, expected) => {
-  expect(store(source)).toBe(expected);
+  expect(serializeResult(source)).toBe(expected);
 });
 
 it('multiplies a stored 1/3 by 3 exactly', () => {
-  expect(store('Ans*3', { ans: '1/3' })).toBe('1');
+  expect(serializeResult('Ans*3', { ans: '1/3' })).toBe('1');
 });
 
 it('treats a value token as one operand', () => {
-  expect(store('8^{1/3}')).toBe('2');
+  expect(serializeResult('8^{1/3}')).toBe('2');
 });
 
 it('keeps a result approximate when it depends on an approximate stored value', () => {
-  expect(evaluateValue('Ans+1', { ans: store('ln(2)') }).kind).toBe('approximate');
+  expect(evaluateValue('Ans+1', { ans: serializeResult('ln(2)') }).kind).toBe('approximate');
 });
 
 it('reports no digits that come from the rounding of a stored value', () => {
-  expect(toDecimalText(evaluateValue('exp(Ans)-2', { ans: store('ln(2)') }))).toBe('0');
+  expect(toDecimalText(evaluateValue('exp(Ans)-2', { ans: serializeResult('ln(2)') }))).toBe('0');
 });
 
 it('keeps 30 digits through 200 calculations on Ans', () => {
-  let ans = store('e');
-  for (let index = 0; index < 200; index += 1) ans = store('Ans*1.1', { ans });
+  let ans = serializeResult('e');
+  for (let index = 0; index < 200; index += 1) ans = serializeResult('Ans*1.1', { ans });
 
   expect(toDecimalText(evaluateValue('Ans/1.1^200', { ans }))).toBe(
     toDecimalText(evaluateValue('e')),

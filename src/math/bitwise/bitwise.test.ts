@@ -20,11 +20,15 @@ describe('64-bit integers', () => {
   it.each(readCases('tools').filter((row) => row.tool === 'programmer'))(
     'calculates $id',
     ({ input, expected }) => {
-      const parse = (text) => parseInt64(text, input.base).value;
+      const parseOperand = (text) => parseInt64(text, input.base).value;
       const value =
         input.operation === 'parse'
-          ? parse(input.text)
-          : applyBinaryOperation(parse(input.left), input.operation, parse(input.right)).value;
+          ? parseOperand(input.text)
+          : applyBinaryOperation(
+              parseOperand(input.left),
+              input.operation,
+              parseOperand(input.right),
+            ).value;
 
       expect({ dec: formatInt64(value, 10), hex: formatInt64(value, 16) }).toEqual(expected);
     },

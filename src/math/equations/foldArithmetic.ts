@@ -74,13 +74,13 @@ export function foldArithmetic<Term>(
   const errors: EngineError[] = [];
   const createRational = (value: Rational): Term =>
     algebra.createConstant(createExactCoefficient(value));
-  const add = (left: Term | null, right: Term | null): Term | null =>
+  const addTerms = (left: Term | null, right: Term | null): Term | null =>
     left && right && algebra.add(left, right);
-  const multiply = (left: Term | null, right: Term | null): Term | null =>
+  const multiplyTerms = (left: Term | null, right: Term | null): Term | null =>
     left && right && algebra.multiply(left, right);
-  const scale = (term: Term | null, factor: string): Term | null =>
-    multiply(term, createRational(Rational.parse(factor)));
-  const invert = (term: Term | null): Term | null => term && algebra.invert(term);
+  const scaleTerm = (term: Term | null, factor: string): Term | null =>
+    multiplyTerms(term, createRational(Rational.parse(factor)));
+  const invertTerm = (term: Term | null): Term | null => term && algebra.invert(term);
   const isConstant = (node: ExpressionNode): boolean =>
     !collectVariableNames(node).some((name) => unknownNames.includes(name));
 
@@ -106,8 +106,8 @@ export function foldArithmetic<Term>(
     const factorCount = Math.abs(exponent.toNumber());
     if (factorCount > MAX_EXPONENT) return null;
     let power = base;
-    for (let count = 1; count < factorCount; count += 1) power = multiply(power, base);
-    return exponent.sign() < 0 ? invert(power) : power;
+    for (let count = 1; count < factorCount; count += 1) power = multiplyTerms(power, base);
+    return exponent.sign() < 0 ? invertTerm(power) : power;
   }
 
   function foldNode(node: ExpressionNode): Term | null {
@@ -117,7 +117,7 @@ export function foldArithmetic<Term>(
     }
     if (node.type === 'variable') return algebra.createUnknown(node.name);
     if (node.type === 'unary' && node.operation !== 'factorial') {
-      return scale(foldNode(node.operand), node.operation === 'negate' ? '-1' : '0.01');
+      return scaleTerm(foldNode(node.operand), node.operation === 'negate' ? '-1' : '0.01');
     }
     if (node.type !== 'binary') return null;
 
@@ -126,17 +126,23 @@ export function foldArithmetic<Term>(
     const right = foldNode(node.right);
     switch (node.operation) {
       case 'add':
-        return add(left, right);
+        return addTerms(left, right);
       case 'subtract':
-        return add(left, scale(right, '-1'));
+        return addTerms(left, scaleTerm(right, '-1'));
       case 'multiply':
-        return multiply(left, right);
+        return multiplyTerms(left, right);
       case 'divide':
-        return multiply(left, invert(right));
+        return multiplyTerms(left, invertTerm(right));
       case 'add_percent':
-        return multiply(left, add(createRational(Rational.ONE), scale(right, '0.01')));
+        return multiplyTerms(
+          left,
+          addTerms(createRational(Rational.ONE), scaleTerm(right, '0.01')),
+        );
       case 'subtract_percent':
-        return multiply(left, add(createRational(Rational.ONE), scale(right, '-0.01')));
+        return multiplyTerms(
+          left,
+          addTerms(createRational(Rational.ONE), scaleTerm(right, '-0.01')),
+        );
       case 'modulo':
         return null;
     }

@@ -6,7 +6,7 @@ import { createExactCoefficient } from './foldArithmetic';
 import { solveLinearEquations, solveLinearSystem } from './linearSystem';
 
 const SEEDED = { seed: 1, numRuns: 300 };
-const solve = (sources) => solveLinearEquations(sources, { angleUnit: 'rad' });
+const solveSources = (sources) => solveLinearEquations(sources, { angleUnit: 'rad' });
 
 function getAssignments({ variableNames, values }) {
   return (
@@ -18,14 +18,14 @@ describe('solveLinearEquations', () => {
   it.each(readCases('tools').filter((row) => row.tool === 'linear_system'))(
     'solves $id',
     ({ input, expected }) => {
-      const solution = solve(input.equations);
+      const solution = solveSources(input.equations);
 
       expect({ status: solution.status, solution: getAssignments(solution) }).toEqual(expected);
     },
   );
 
   it('accepts any letters, with terms on both sides', () => {
-    expect(getAssignments(solve(['b=2a+1', 'b/3=(10-a)/3']))).toEqual({ a: '3', b: '7' });
+    expect(getAssignments(solveSources(['b=2a+1', 'b/3=(10-a)/3']))).toEqual({ a: '3', b: '7' });
   });
 
   it.each([
@@ -34,13 +34,13 @@ describe('solveLinearEquations', () => {
     [['x+y+z=1', 'x-y=0'], 'dependent'],
     [['sqrt(2)x+y=1', '2x+sqrt(2)y=sqrt(2)'], 'dependent'],
   ])('finds that %j is %s', (sources, reason) => {
-    expect(solve(sources)).toMatchObject({ status: 'no_unique_solution', reason });
+    expect(solveSources(sources)).toMatchObject({ status: 'no_unique_solution', reason });
   });
 
   it.each(['xy=1', 'x^2+y=1', '1/x+y=1', 'sin(x)=y'])(
     'names the nonlinear equation %s',
     (source) => {
-      expect(solve(['x+y=2', source])).toEqual({
+      expect(solveSources(['x+y=2', source])).toEqual({
         status: 'invalid',
         equationIndex: 1,
         error: { code: 'not_linear' },

@@ -8,19 +8,19 @@ import { solveEquation } from './solveEquation';
 const SEEDED = { seed: 1, numRuns: 200 };
 const { PI } = Math;
 
-function solve(source, context = {}) {
+function solveSource(source, context = {}) {
   return runToCompletion(solveEquation(source, { angleUnit: 'rad', ...context }));
 }
 
 const getRootTexts = (source, context) =>
-  solve(source, context).roots.map(({ real }) => toDecimalText(real, 15));
+  solveSource(source, context).roots.map(({ real }) => toDecimalText(real, 15));
 const normalizeText = (text) => toDecimalText(Rational.parse(text));
 
 describe('solveEquation', () => {
   it.each(readCases('tools').filter((row) => row.tool === 'equation'))(
     'solves $id',
     ({ input, expected }) => {
-      const solution = solve(input.equation);
+      const solution = solveSource(input.equation);
 
       expect(solution.status).toBe(expected.status);
       expect(
@@ -56,21 +56,21 @@ describe('solveEquation', () => {
   it.each(['x^2+6x+9=0', '0.01x^2-0.02x+0.01=0', 'x^2-2sqrt(2)x+2=0'])(
     'finds the double root of %s',
     (source) => {
-      expect(solve(source).roots).toMatchObject([{ multiplicity: 2, imaginary: null }]);
+      expect(solveSource(source).roots).toMatchObject([{ multiplicity: 2, imaginary: null }]);
     },
   );
 
   it.each(['x+1=x', '1/x=0', 'x/(x-1)=1/(x-1)', 'exp(x)=0', 'sin(x)=2', 'sqrt(x)=-1', 'tanh(x)=1'])(
     'finds no solution of %s',
     (source) => {
-      expect(solve(source).status).toBe('no_solution');
+      expect(solveSource(source).status).toBe('no_solution');
     },
   );
 
   it.each(['x=x', '(x+1)^2=x^2+2x+1', 'sin(x)^2+cos(x)^2=1'])(
     'finds that %s always holds',
     (source) => {
-      expect(solve(source).status).toBe('all_values');
+      expect(solveSource(source).status).toBe('all_values');
     },
   );
 
@@ -86,17 +86,21 @@ describe('solveEquation', () => {
     ['1000*1.05^t=2000', [Math.log(2) / Math.log(1.05)]],
     ['sin(x)=1', [-1.5 * PI, PI / 2, 2.5 * PI]],
   ])('solves %s numerically', (source, expected) => {
-    expect(solve(source).roots.map(({ real }) => toNumber(real))).toEqual(
+    expect(solveSource(source).roots.map(({ real }) => toNumber(real))).toEqual(
       expected.map((root) => expect.closeTo(root, 9)),
     );
   });
 
   it('narrows the searched range of a periodic equation', () => {
-    expect(solve('sin(x)=0.5').method).toEqual({ kind: 'numeric', searchLimit: 10 });
+    expect(solveSource('sin(x)=0.5').method).toEqual({ kind: 'numeric', searchLimit: 10 });
   });
 
   it('marks only inexact numerical roots as approximate', () => {
-    expect(solve('2^x=x^2').roots.map((root) => root.isApproximate)).toEqual([true, false, false]);
+    expect(solveSource('2^x=x^2').roots.map((root) => root.isApproximate)).toEqual([
+      true,
+      false,
+      false,
+    ]);
   });
 
   it.each([
@@ -104,7 +108,7 @@ describe('solveEquation', () => {
     ['abs(x)=x', { start: 0, end: 1e12 }],
     ['abs(x+100)=x+100', { start: -100, end: 1e12 }],
   ])('reports the interval on which %s holds', (source, interval) => {
-    expect(solve(source)).toMatchObject({ roots: [], intervals: [interval] });
+    expect(solveSource(source)).toMatchObject({ roots: [], intervals: [interval] });
   });
 
   it('substitutes saved variables', () => {
@@ -119,7 +123,7 @@ describe('solveEquation', () => {
     ['x+=2', 'engine'],
     ['x=1/0', 'engine'],
   ])('rejects %s with %s', (source, code) => {
-    expect(solve(source)).toMatchObject({ status: 'invalid', error: { code } });
+    expect(solveSource(source)).toMatchObject({ status: 'invalid', error: { code } });
   });
 
   it.each([
@@ -127,7 +131,11 @@ describe('solveEquation', () => {
     ['arctan', 'atan'],
     ['foo', null],
   ])('suggests a function for the unknown name %s', (name, suggestion) => {
-    expect(solve(`${name}(x)=1`).error).toEqual({ code: 'unknown_function', name, suggestion });
+    expect(solveSource(`${name}(x)=1`).error).toEqual({
+      code: 'unknown_function',
+      name,
+      suggestion,
+    });
   });
 
   it('returns roots that satisfy a quadratic', () => {
@@ -135,7 +143,7 @@ describe('solveEquation', () => {
     fc.assert(
       fc.property(coefficient, coefficient, coefficient, (a, b, c) => {
         fc.pre(a !== 0);
-        for (const root of solve(`(${a})x^2+(${b})x=(${-c})`).roots) {
+        for (const root of solveSource(`(${a})x^2+(${b})x=(${-c})`).roots) {
           const [real, imaginary] = [
             toNumber(root.real),
             toNumber(root.imaginary ?? Rational.ZERO),

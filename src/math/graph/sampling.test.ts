@@ -6,7 +6,8 @@ function getSegmentRanges(evaluate) {
   return segments.map((segment) => [segment.xs[0], segment.xs.at(-1)]);
 }
 
-const approximate = (ranges) => ranges.map((range) => range.map((x) => expect.closeTo(x, 6)));
+const createRangeMatchers = (ranges) =>
+  ranges.map((range) => range.map((x) => expect.closeTo(x, 6)));
 
 describe('sampleCurve', () => {
   it.each([
@@ -21,7 +22,7 @@ describe('sampleCurve', () => {
     const pole = Math.PI / 2;
 
     expect(getSegmentRanges(Math.tan)).toEqual(
-      approximate([
+      createRangeMatchers([
         [-2.03, -pole],
         [-pole, pole],
         [pole, 2.01],
@@ -34,7 +35,7 @@ describe('sampleCurve', () => {
   });
 
   it('extends the curve to the edges of its domain', () => {
-    expect(getSegmentRanges((x) => Math.sqrt(1 - x * x))).toEqual(approximate([[-1, 1]]));
+    expect(getSegmentRanges((x) => Math.sqrt(1 - x * x))).toEqual(createRangeMatchers([[-1, 1]]));
   });
 
   it('returns no segment for a function that is nowhere defined', () => {

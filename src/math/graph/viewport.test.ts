@@ -8,18 +8,22 @@ function getGraphPoint(viewport, x, y) {
   return [scales.x.invert(x), scales.y.invert(y)];
 }
 
-const approximate = (values) => values.map((value) => expect.closeTo(value, 12));
+const createCloseMatchers = (values) => values.map((value) => expect.closeTo(value, 12));
 
 it('keeps the dragged point under the finger', () => {
   const panned = panViewport(VIEWPORT, { x: 30, y: -20 });
 
-  expect(getGraphPoint(panned, 130, 80)).toEqual(approximate(getGraphPoint(VIEWPORT, 100, 100)));
+  expect(getGraphPoint(panned, 130, 80)).toEqual(
+    createCloseMatchers(getGraphPoint(VIEWPORT, 100, 100)),
+  );
 });
 
 it('keeps the focus of a zoom in place', () => {
   const zoomed = zoomViewport(VIEWPORT, 2.5, { x: 50, y: -100 });
 
-  expect(getGraphPoint(zoomed, 250, 50)).toEqual(approximate(getGraphPoint(VIEWPORT, 250, 50)));
+  expect(getGraphPoint(zoomed, 250, 50)).toEqual(
+    createCloseMatchers(getGraphPoint(VIEWPORT, 250, 50)),
+  );
 });
 
 it.each([1e-12, 1e12])('ignores a zoom by %d, which is past the limits', (factor) => {

@@ -18,13 +18,13 @@ const BATCH_SIZE = 128;
  */
 function* findDivisor(composite: bigint, increment: bigint): Computation<bigint> {
   const reduce = createReducer(composite);
-  const advance = (residue: bigint): bigint => reduce(residue * residue + increment);
+  const advanceResidue = (residue: bigint): bigint => reduce(residue * residue + increment);
   let current = 2n;
   for (let cycleLength = 1; ; cycleLength *= 2) {
     const anchor = current;
     const batchSize = Math.min(BATCH_SIZE, cycleLength);
     for (let stepCount = 0; stepCount < cycleLength; stepCount += batchSize) {
-      for (let index = 0; index < batchSize; index += 1) current = advance(current);
+      for (let index = 0; index < batchSize; index += 1) current = advanceResidue(current);
       yield;
     }
 
@@ -32,7 +32,7 @@ function* findDivisor(composite: bigint, increment: bigint): Computation<bigint>
       let replayed = current;
       let product = 1n;
       for (let index = 0; index < batchSize; index += 1) {
-        current = advance(current);
+        current = advanceResidue(current);
         product = reduce(product * (anchor - current));
       }
       yield;
@@ -41,7 +41,7 @@ function* findDivisor(composite: bigint, increment: bigint): Computation<bigint>
       // The batch may contain several prime factors, so it is replayed one iteration at a time.
       let divisor = 1n;
       while (divisor === 1n) {
-        replayed = advance(replayed);
+        replayed = advanceResidue(replayed);
         divisor = calculateGcd(anchor - replayed, composite);
       }
       return divisor;
