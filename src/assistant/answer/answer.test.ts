@@ -32,6 +32,8 @@ describe('buildCandidate', () => {
     ['2 km and then 500 meters', '#0+#1', '2+(500/1000)'],
     ['20 minutes and then 2 hours', '#0+#1', '20+(2*60)'],
     ['3 meters cut into 50 cm pieces', 'floor(#0/#1)', 'floor(3/(50/100))'],
+    ['500 g at $4 per kg', '#0*#1', '(500/1000)*4'],
+    ['8 oz at 6.99/lb', '#0*#1', '(8/16)*6.99'],
   ])('converts the operands of "%s" to one unit', (question, formula, expected) => {
     expect(interpretAnnotated('word_arithmetic', question, { formula }).expression).toBe(expected);
   });
@@ -40,6 +42,8 @@ describe('buildCandidate', () => {
     ['8 pens at 75 cents', '#0*#1', '8*75'],
     ['5 ml for each of 3 liters', '#0*#1', '5*3'],
     ['120 minutes over 4 days', '#0/#1', '120/4'],
+    ['2 kg at $4 per kg', '#0*#1', '2*4'],
+    ['8 hours for 5 days at $20 an hour', '#0*#1*#2', '8*5*20'],
     ['2 liters in 250 ml cups', '#0/#1*1000', '2/250*1000'],
   ])('keeps the units of "%s"', (question, formula, expected) => {
     expect(interpretAnnotated('word_arithmetic', question, { formula }).expression).toBe(expected);
@@ -52,6 +56,13 @@ describe('buildCandidate', () => {
     const options = { formula: 'sin(#0)', context: { angleUnit } };
 
     expect(interpretAnnotated('word_arithmetic', question, options).expression).toBe(expected);
+  });
+
+  it.each([
+    ['what percent of {part=$2} is {whole=50 cents}', '0.5/2*100'],
+    ['the percentage of {part=30} out of {whole=120}', '30/120*100'],
+  ])('finds the whole in "%s"', (question, expected) => {
+    expect(interpretAnnotated('percent_ratio', question).expression).toBe(expected);
   });
 
   it('marks a number without a role as unused', () => {

@@ -8,6 +8,7 @@ import type { Candidate, Quantity } from '../interpretation';
 import { labelAnswer } from '../labels/labelAnswer';
 import { labelQuantity } from '../labels/labelQuantity';
 import { completeCandidate } from './completeCandidate';
+import { convertPricedAmount } from './convertPricedAmount';
 import { convertStatedPeriod } from './convertStatedPeriod';
 import { readEntity, readEntityForRole } from './createQuantity';
 import { resolveUnit } from './resolveUnits';
@@ -71,11 +72,37 @@ function readFormula(
     const value = readEntity(entity, resolveUnit(entity, usedEntities));
     return quantities.push({ ...value, label, role: role?.id ?? OPERAND_ROLE_ID, span }) - 1;
   });
+  const allEntities = entities.map(({ entity }) => entity);
   return {
     quantities,
-    formula: formula.replace(/#(\d+)/g, (_, index: string) => `#${quantityIndexes[Number(index)]}`),
+    formula: convertPricedAmount(formula, question, allEntities).replace(
+      /#(\d+)/g,
+      (_, index: string) => `#${quantityIndexes[Number(index)]}`,
+    ),
     caption: intent.id === 'word_arithmetic' ? labelAnswer(question) : undefined,
   };
+}
+
+/**
+ * The model tends to take the larger number as the whole, which is wrong for "what percent of $2 is
+ * 50 cents". In "percent of X is Y", X is the whole.
+ */
+function orderPartAndWhole(
+  question: string,
+  assignments: readonly RoleAssignment[],
+): readonly RoleAssignment[] {
+  const part = assignments.find(({ role }) => role === 'part');
+  const whole = assignments.find(({ role }) => role === 'whole');
+  if (!part || !whole) return assignments;
+  const { start, end } = part.entity.span;
+  const isSwapped =
+    /(?:percent|percentage|%) of $/i.test(question.slice(0, start)) &&
+    /^ is (?!of\b)/i.test(question.slice(end));
+  if (!isSwapped) return assignments;
+  return assignments.map((assignment) => {
+    if (assignment === part) return { ...part, role: 'whole' };
+    return assignment === whole ? { ...whole, role: 'part' } : assignment;
+  });
 }
 
 function readRoles(
@@ -84,7 +111,8 @@ function readRoles(
   context: QuestionContext,
 ): CandidateBody | null {
   const hasEndRole = intent.roles.some(({ id }) => id === 'end_date');
-  const assignments = resolveYears(entities, hasEndRole, context.today)
+  const orderedEntities = orderPartAndWhole(question, entities);
+  const assignments = resolveYears(orderedEntities, hasEndRole, context.today)
     // Without a last answer, "that" refers to nothing, and its value is asked for.
     .filter(({ entity }) => entity.kind !== 'ans' || context.ans !== null);
   const usedEntities = assignments.filter(({ role }) => role !== null).map(({ entity }) => entity);

@@ -1,4 +1,4 @@
-import { Rational, toInputText, toRational, type AngleUnit } from '../../engine';
+import { Rational, toRational, type AngleUnit } from '../../engine';
 import { convertUnit, getUnit, type Unit, type UnitCategory } from '../../math/units';
 import { listEntityIndexes } from '../decoding/formula';
 import type { Intent } from '../intents/intent';
@@ -14,23 +14,26 @@ const ADDITIVE_CATEGORIES: readonly UnitCategory[] = [
   'time',
   'data',
 ];
-const CONSTANT_PATTERN = /(?:^|[^#\w])\d/;
 const SUM_PATTERN = /^[#\d+\-()]+$/;
 const TRIGONOMETRIC_CALL_PATTERN = /\b(sin|cos|tan|sec|csc|cot)\(#(\d+)\)/g;
+
+/** A constant in formula may be the model's own conversion of a unit. */
+export function hasConstant(formula: string): boolean {
+  return /(?:^|[^#\w])\d/.test(formula);
+}
 
 function findUnit({ unitId }: Quantity): Unit | null {
   return unitId === undefined ? null : getUnit(unitId);
 }
 
 /** Returns source, such as `/12` or `*60`, that converts an amount of fromUnit to toUnit. */
-function getConversionSource(fromUnit: Unit, toUnit: Unit): string {
+export function getConversionSource(fromUnit: Unit, toUnit: Unit): string {
   const result = convertUnit(Rational.ONE, fromUnit, toUnit);
   if (!result.ok || fromUnit === toUnit) return '';
   const factor = toRational(result.value);
-  const divisor = factor.invert();
-  return divisor.isInteger()
-    ? `/${divisor.numerator}`
-    : `*${toOperandSource(toInputText(factor, '.'))}`;
+  const product = `*${toOperandSource(factor)}`;
+  const quotient = `/${toOperandSource(factor.invert())}`;
+  return quotient.length < product.length ? quotient : product;
 }
 
 /**
@@ -52,11 +55,9 @@ function getUnitConversion(
   intent: Intent,
 ): string {
   const usedQuantities = quantities.filter(({ status }) => status === undefined);
-  // A constant in the formula may be the model's own conversion.
-  const hasConstant = CONSTANT_PATTERN.test(formula);
   if (quantity.unit === '¢') {
     const hasDollars = usedQuantities.some(({ kind, unit }) => kind === 'money' && unit !== '¢');
-    return hasDollars && !hasConstant ? '/100' : '';
+    return hasDollars && !hasConstant(formula) ? '/100' : '';
   }
 
   const unit = findUnit(quantity);
@@ -65,7 +66,7 @@ function getUnitConversion(
   const indexes = listEntityIndexes(formula).filter((index) => isInCategory(quantities[index]));
   const isConverted = intent.hasCommonLengthUnit
     ? unit.category === 'length'
-    : !hasConstant && needsCommonUnit(formula, indexes, unit.category);
+    : !hasConstant(formula) && needsCommonUnit(formula, indexes, unit.category);
   const firstUnit = findUnit(usedQuantities.find(isInCategory) ?? quantity) ?? unit;
   return isConverted ? getConversionSource(unit, firstUnit) : '';
 }
