@@ -13,7 +13,7 @@ const MAX_TABLET_KEY_HEIGHT = 74;
 /** A key's share of the screen's height: 61 points on a 390 × 844 phone. */
 const KEY_HEIGHT_FRACTION = 0.086;
 /** Below this height, three scientific rows above the digits leave no room for the expression. */
-const MIN_STACKED_HEIGHT = 672;
+const MIN_STACKED_HEIGHT = 684;
 /** The display and the keypad's margins on a phone in landscape. */
 const MIN_LANDSCAPE_DISPLAY_HEIGHT = 112;
 

@@ -6,8 +6,6 @@ import { Pressable, StyleSheet } from 'react-native';
 import { Icon, Text } from '../../../components/controls';
 import { MAX_DISPLAY_SCALE, sizes } from '../../../theme';
 
-const HANDLE_HEIGHT = 32;
-
 interface PanelHandleProps {
   isOpen: boolean;
   onPress: () => void;
@@ -19,7 +17,6 @@ export function PanelHandle({ isOpen, onPress }: PanelHandleProps): ReactNode {
       role="button"
       aria-label="Scientific"
       aria-expanded={isOpen}
-      hitSlop={{ bottom: sizes.touchTarget - HANDLE_HEIGHT }}
       onPress={onPress}
       style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
     >
@@ -38,7 +35,7 @@ export function PanelHandle({ isOpen, onPress }: PanelHandleProps): ReactNode {
 
 const styles = StyleSheet.create({
   handle: {
-    height: HANDLE_HEIGHT,
+    height: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
