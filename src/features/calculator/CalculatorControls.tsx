@@ -12,10 +12,9 @@ import { useEditor, useEditorActions } from '../../state/editor/EditorProvider';
 import { useMemory } from '../../state/memory/useMemory';
 import { useFormatOptions, useSettings, useUpdateSetting } from '../../state/settings/useSettings';
 import { useHaptics } from '../../state/useHaptics';
-import { useLayout } from '../../theme';
+import { sizes, useLayout } from '../../theme';
 
 /** Extends a 24-point badge to a 44-point target. */
-const BADGE_HIT_SLOP = { top: 10, bottom: 10, left: 6, right: 3 };
 
 export const UndoButtons = memo(function UndoButtons(): ReactNode {
   const canUndo = useEditor((state) => state.undoStack.length > 0);
@@ -48,9 +47,8 @@ export const StatusBadges = memo(function StatusBadges(): ReactNode {
         role="button"
         aria-label={angleLabel}
         accessibilityHint={`Switches to ${isDegrees ? 'radians' : 'degrees'}`}
-        hitSlop={BADGE_HIT_SLOP}
         onPress={toggleAngleUnit}
-        style={({ pressed }) => pressed && styles.pressed}
+        style={({ pressed }) => [styles.angleButton, pressed && styles.pressed]}
       >
         <Badge label={angleLabel} />
       </Pressable>
@@ -92,5 +90,6 @@ export const SheetButtons = memo(function SheetButtons({
 
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  angleButton: { minWidth: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
   pressed: { opacity: 0.6 },
 });

@@ -103,7 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
   inlineCard: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   operand: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  whole: { width: '36%', minWidth: sizes.touchTarget },
+  whole: { width: '36%', minWidth: sizes.touchTarget + spacing.xs },
   wholeCell: { minHeight: sizes.row, paddingHorizontal: 0 },
   wholeCaption: { position: 'absolute', top: '100%', left: 0, right: 0, marginTop: 2 },
   fraction: { flex: 1, gap: 6 },
