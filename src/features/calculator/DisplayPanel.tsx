@@ -118,7 +118,13 @@ const useStyles = createThemedStyles((colors) => ({
   toolbar: { paddingLeft: spacing.xl, paddingRight: spacing.md, marginBottom: 2 },
 
   compactHeader: { paddingLeft: spacing.md, paddingRight: spacing.xs },
-  compactBadges: { paddingLeft: spacing.lg, paddingTop: spacing.xs },
+  // The badges' touch target overlaps the display's empty corner.
+  compactBadges: {
+    alignSelf: 'flex-start',
+    paddingLeft: spacing.lg,
+    marginBottom: -spacing.xl,
+    zIndex: 1,
+  },
   compactDisplay: { flex: 1, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
 
   card: {
