@@ -1,12 +1,13 @@
 export type { Colors, ColorToken } from './colors';
 export { fontAssets } from './fonts';
+export { MaxFontScaleContext, useMaxFontScale } from './maxFontScale';
 export { motion, radius, shadows, sizes, spacing } from './metrics';
 export {
   type FontWeight,
   getInputTextStyle,
-  getMaxFontScale,
   getTextStyle,
   MAX_DISPLAY_SCALE,
+  MAX_TEXT_SCALE,
   type TextVariant,
 } from './typography';
 export { useLayout } from './useLayout';

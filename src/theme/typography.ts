@@ -19,7 +19,7 @@ const MONOSPACE_FAMILIES: Record<FontWeight, FontFamily> = {
   700: 'JetBrainsMono_600SemiBold',
 };
 
-const MAX_TEXT_SCALE = 2;
+export const MAX_TEXT_SCALE = 2;
 /** The font scale limit of keys, tab labels and display numerals, whose heights are fixed. */
 export const MAX_DISPLAY_SCALE = 1.2;
 

@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { MaxFontScaleContext } from './maxFontScale';
 import { radius, spacing } from './metrics';
 
 const COMPACT_BELOW_HEIGHT = 700;
@@ -10,6 +12,7 @@ const LARGE_TEXT_MIN_SCALE = 1.3;
 export interface Layout {
   width: number;
   height: number;
+  /** The system font scale, limited by MaxFontScaleContext. */
   fontScale: number;
   isLandscape: boolean;
   /** True on a small phone, and on any phone in landscape. */
@@ -22,7 +25,8 @@ export interface Layout {
 }
 
 export function useLayout(): Layout {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = Math.min(systemFontScale, use(MaxFontScaleContext));
   const isCompact = height < COMPACT_BELOW_HEIGHT || width < COMPACT_BELOW_WIDTH;
   return {
     width,

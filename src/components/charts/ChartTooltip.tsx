@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radius, spacing } from '../../theme';
+import { createThemedStyles, MAX_DISPLAY_SCALE, radius, spacing } from '../../theme';
 import { Text } from '../controls';
 import type { ChartSize } from './ChartFrame';
 
@@ -43,7 +43,14 @@ export function ChartTooltip({ parts, x, y, chartSize }: ChartTooltipProps): Rea
       ]}
     >
       {parts.map((part, index) => (
-        <Text key={index} variant="caption" weight={600} color="textInverse" style={styles.part}>
+        <Text
+          key={index}
+          variant="caption"
+          weight={600}
+          color="textInverse"
+          maxFontSizeMultiplier={MAX_DISPLAY_SCALE}
+          style={styles.part}
+        >
           {part}
         </Text>
       ))}

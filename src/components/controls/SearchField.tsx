@@ -3,13 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { type ColorToken, radius, sizes, spacing, useTheme } from '../../theme';
+import { type ColorToken, radius, sizes, spacing, useLayout, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
 interface SearchFieldProps {
-  /** The placeholder and the accessible name. */
+  /** The accessible name, and the placeholder except with large text, where it would not fit. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -25,13 +25,14 @@ export function SearchField({
   style,
 }: SearchFieldProps): ReactNode {
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   return (
     <View style={[styles.field, { backgroundColor: colors[background] }, style]}>
       <Icon icon={Search} size={19} color="textSecondary" />
       <TextInput
         role="searchbox"
         label={label}
-        placeholder={label}
+        placeholder={isLargeText ? 'Search' : label}
         returnKeyType="search"
         value={value}
         onChangeText={onChangeText}

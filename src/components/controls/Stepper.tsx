@@ -3,9 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+const MIN_VALUE_WIDTH = 36;
 const BUTTON_APPEARANCE = { background: 'surfaceControl', diameter: 36, iconSize: 18 } as const;
 
 interface StepperProps {
@@ -20,6 +22,8 @@ interface StepperProps {
 }
 
 export function Stepper({ label, value, min, max, onChange, children }: StepperProps): ReactNode {
+  const { fontScale } = useLayout();
+
   function changeValue(nextValue: number): void {
     onChange(nextValue);
     AccessibilityInfo.announceForAccessibility(String(nextValue));
@@ -35,7 +39,7 @@ export function Stepper({ label, value, min, max, onChange, children }: StepperP
         onPress={() => changeValue(value - 1)}
       />
       {children ?? (
-        <Text variant="value" align="center" style={styles.value}>
+        <Text variant="value" align="center" style={{ minWidth: MIN_VALUE_WIDTH * fontScale }}>
           {value}
         </Text>
       )}
@@ -52,5 +56,4 @@ export function Stepper({ label, value, min, max, onChange, children }: StepperP
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 36 },
 });

@@ -4,9 +4,9 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import {
   type ColorToken,
   type FontWeight,
-  getMaxFontScale,
   getTextStyle,
   type TextVariant,
+  useMaxFontScale,
   useTheme,
 } from '../../theme';
 
@@ -29,9 +29,10 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale(variant);
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         getTextStyle(variant, { weight, size }),
         { color: colors[color], textAlign: align },

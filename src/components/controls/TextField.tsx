@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  stacked: { flexDirection: 'column', alignItems: 'stretch', paddingTop: spacing.md },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', paddingVertical: spacing.md },
   inlineLabels: { maxWidth: '60%' },
   valueGroup: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   inlineValueGroup: { flex: 1 },

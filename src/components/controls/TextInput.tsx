@@ -8,9 +8,9 @@ import {
 import {
   type FontWeight,
   getInputTextStyle,
-  getMaxFontScale,
   getTextStyle,
   type TextVariant,
+  useMaxFontScale,
   useTheme,
 } from '../../theme';
 
@@ -38,6 +38,7 @@ export function TextInput({
   ...props
 }: TextInputProps): ReactNode {
   const { colors, isDark } = useTheme();
+  const maxFontScale = useMaxFontScale(variant);
   const inputRef = useRef<NativeTextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as NativeTextInput);
 
@@ -62,7 +63,7 @@ export function TextInput({
       cursorColor={colors.accent}
       disableFullscreenUI
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors.textSecondary}
       // Android fills a selection with the opaque color, while iOS applies its own transparency.
       selectionColor={isAndroid ? colors.chartMuted : colors.accent}

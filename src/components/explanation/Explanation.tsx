@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ExplanationTopic } from '../../assistant/explanation/explanationTopic';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useLayout } from '../../theme';
 import { Chip, IconButton, Text } from '../controls';
 import { useAnnouncement } from '../structure';
 import { ExplanationText, removeBoldMarkers } from './ExplanationText';
@@ -27,13 +27,14 @@ export function Explanation({
   onClose,
 }: ExplanationProps): ReactNode {
   const { text, status, stopStreaming } = useExplanation(topic);
+  const { isLargeText } = useLayout();
   const isStreaming = status === 'streaming';
   const visibleText = status === 'failed' ? FAILURE_MESSAGE : text;
   useAnnouncement(isStreaming ? null : removeBoldMarkers(visibleText));
 
   return (
     <View style={styles.container}>
-      <View style={styles.header}>
+      <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
         <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
@@ -57,6 +58,11 @@ export function Explanation({
 
 const styles = StyleSheet.create({
   container: { paddingLeft: spacing.sm, gap: spacing.xs },
-  header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  wrappingHeader: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

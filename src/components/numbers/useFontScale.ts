@@ -1,6 +1,6 @@
-import { getMaxFontScale, type TextVariant, useLayout } from '../../theme';
+import { type TextVariant, useLayout, useMaxFontScale } from '../../theme';
 
 /** Returns the system font scale, limited to what the variant allows. */
 export function useFontScale(variant: TextVariant): number {
-  return Math.min(useLayout().fontScale, getMaxFontScale(variant));
+  return Math.min(useLayout().fontScale, useMaxFontScale(variant));
 }

@@ -40,17 +40,18 @@ export function StepsSheet({ isOpen, onClose, source, steps, value }: StepsSheet
 function StepsContent({ source, steps }: StepsProps): ReactNode {
   const formatOptions = useFormatOptions();
   const isAssistantEnabled = useSettings((settings) => settings.aiEnabled);
+  const { isLargeText } = useLayout();
   const [isExplaining, setIsExplaining] = useState(false);
   return (
     <>
-      <View style={styles.expressionRow}>
+      <View style={[styles.expressionRow, isLargeText && styles.stackedExpressionRow]}>
         <ExpressionText
           source={source}
           size={17}
           color="textSecondary"
           hasAccentOperators={false}
           numberOfLines={4}
-          style={styles.fill}
+          style={!isLargeText && styles.fill}
         />
         {isAssistantEnabled && !isExplaining && (
           <Chip
@@ -92,6 +93,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingTop: spacing.xs,
   },
+  stackedExpressionRow: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs },
   compactResultRow: { gap: spacing.sm, paddingHorizontal: spacing.xs },
   resultRow: {
     flexDirection: 'row',

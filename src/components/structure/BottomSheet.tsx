@@ -14,7 +14,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useHaptics } from '../../state/useHaptics';
-import { createThemedStyles, motion, radius, sizes, spacing, useLayout } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_DISPLAY_SCALE,
+  MAX_TEXT_SCALE,
+  MaxFontScaleContext,
+  motion,
+  radius,
+  sizes,
+  spacing,
+  useLayout,
+} from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../controls/Text';
 import { ModalLayer } from './ModalLayer';
@@ -96,6 +106,8 @@ function SheetSurface({
 
   // On a phone in landscape, the keyboard leaves too little height for both a title and a field.
   const isTitleHidden = isCompact && isLandscape && keyboardHeight > 0;
+  // On a small screen, a large title and footer would fill the height above the keyboard.
+  const maxFixedScale = isCompact && keyboardHeight > 0 ? MAX_DISPLAY_SCALE : MAX_TEXT_SCALE;
   const margins = { paddingHorizontal: screenMargin };
   const height = heightFraction === undefined ? undefined : heightFraction * windowHeight;
   return (
@@ -106,7 +118,12 @@ function SheetSurface({
             <GestureDetector gesture={dragGesture}>
               <View style={[styles.titleBar, isCompact && styles.compactTitleBar, margins]}>
                 <View style={styles.handle} />
-                <Text role="heading" variant="title" style={styles.title}>
+                <Text
+                  role="heading"
+                  variant="title"
+                  maxFontSizeMultiplier={maxFixedScale}
+                  style={styles.title}
+                >
                   {title}
                 </Text>
                 <IconButton
@@ -129,7 +146,11 @@ function SheetSurface({
           >
             {children}
           </ScrollView>
-          {footer && <View style={[styles.fixedSection, margins]}>{footer}</View>}
+          {footer && (
+            <View style={[styles.fixedSection, margins]}>
+              <MaxFontScaleContext value={maxFixedScale}>{footer}</MaxFontScaleContext>
+            </View>
+          )}
         </View>
         <Animated.View style={bottomSpacerStyle} />
       </Animated.View>

@@ -66,11 +66,18 @@ function RowContent(props: ListRowProps): ReactNode {
   const styles = useStyles();
   const { isLargeText } = useLayout();
   const { title, subtitle, icon, leading, value, trailing, hasChevron, isDisabled } = props;
+  const hasStackedValue = isLargeText && Boolean(value);
   return (
     <>
       {icon && <Icon icon={icon} size={21} color={isDisabled ? 'textDisabled' : 'accent'} />}
       {leading}
-      <View style={[styles.content, !isLargeText && styles.inlineContent]}>
+      <View
+        style={[
+          styles.content,
+          !isLargeText && styles.inlineContent,
+          hasStackedValue && styles.stackedContent,
+        ]}
+      >
         <View style={[styles.titles, !isLargeText && styles.inlineTitles]}>
           <Text
             color={isDisabled ? 'textDisabled' : props.titleColor}
@@ -110,6 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
   pressed: { backgroundColor: colors.surfaceControl },
   content: { flex: 1, columnGap: spacing.md },
   inlineContent: { flexDirection: 'row', alignItems: 'center' },
+  stackedContent: { paddingBottom: 6 },
   titles: { paddingVertical: 6 },
   inlineTitles: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },

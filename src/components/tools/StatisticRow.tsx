@@ -19,7 +19,11 @@ export function StatisticRow({ statistics }: { statistics: readonly Statistic[] 
       {statistics.map(({ label, value, swatch }) => (
         <View key={label} accessible style={isLargeText ? styles.line : styles.column}>
           <LegendLabel label={label} swatch={swatch} />
-          <Text variant="headline" size={isCompact ? 15 : undefined} style={styles.value}>
+          <Text
+            variant="headline"
+            size={isCompact ? 15 : undefined}
+            style={[styles.value, isLargeText && styles.lineValue]}
+          >
             {value}
           </Text>
         </View>
@@ -38,5 +42,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  lineValue: { maxWidth: '100%', marginLeft: 'auto' },
   value: { fontVariant: ['tabular-nums'] },
 });

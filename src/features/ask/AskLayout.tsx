@@ -6,7 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '../../components/controls';
 import { InputPanel } from '../../components/structure';
-import { createThemedStyles, MAX_DISPLAY_SCALE, sizes, spacing, useLayout } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_DISPLAY_SCALE,
+  MaxFontScaleContext,
+  sizes,
+  spacing,
+  useLayout,
+} from '../../theme';
 
 /** Heights of the display above the panel in portrait, as fractions of the window's height. */
 const MIN_DISPLAY_FRACTION = 0.23;
@@ -21,7 +28,7 @@ interface AskLayoutProps {
   isDisplayTight?: boolean;
   /** The panel's scrolling content. */
   children: ReactNode;
-  /** Buttons that stay at the bottom of the panel. */
+  /** Buttons that stay at the bottom of the panel, or scroll with it with large text. */
   buttons?: ReactNode;
 }
 
@@ -34,7 +41,7 @@ export function AskLayout({
 }: AskLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height, isLandscape, isCompact, screenMargin } = useLayout();
+  const { height, isLandscape, isCompact, isLargeText, screenMargin } = useLayout();
   const portraitDisplaySize = {
     flexGrow: 0,
     minHeight: isCompact || isDisplayTight ? 0 : height * MIN_DISPLAY_FRACTION,
@@ -64,7 +71,7 @@ export function AskLayout({
           style={!isLandscape && portraitDisplaySize}
           contentContainerStyle={[styles.column, styles.displayContent, displayPadding]}
         >
-          {display}
+          <MaxFontScaleContext value={MAX_DISPLAY_SCALE}>{display}</MaxFontScaleContext>
         </ScrollView>
       </View>
       <InputPanel
@@ -79,8 +86,9 @@ export function AskLayout({
           ]}
         >
           {children}
+          {isLargeText && buttons}
         </KeyboardAwareScrollView>
-        {buttons && (
+        {buttons && !isLargeText && (
           <View style={[styles.column, styles.buttons, { paddingHorizontal: screenMargin }]}>
             {buttons}
           </View>

@@ -15,6 +15,7 @@ import { TOOL_ICONS } from '../../../components/tools/toolIcons';
 import { useEditorActions } from '../../../state/editor/EditorProvider';
 import { useFormatOptions } from '../../../state/settings/useSettings';
 import { useOpenTool } from '../../../state/tool-inputs/useOpenTool';
+import { useLayout } from '../../../theme';
 import { getToolTitle } from '../../../tool-catalog';
 import { AskLayout } from '../AskLayout';
 import type { AskSubject } from '../askSubject';
@@ -59,6 +60,7 @@ export function AnswerView({ answer, onNewQuestion, ...subject }: AnswerViewProp
 /** The secondary results, or the steps when there are none. */
 function AnswerDetails({ answer: { details, steps } }: { answer: Answer }): ReactNode {
   const formatOptions = useFormatOptions();
+  const { isLargeText } = useLayout();
   if (details.length === 0) return steps.length > 0 && <StepList steps={steps} />;
   return (
     <ListGroup>
@@ -67,7 +69,11 @@ function AnswerDetails({ answer: { details, steps } }: { answer: Answer }): Reac
           key={index}
           title={label}
           value={
-            <Text variant="value" align="right" style={styles.detailValue}>
+            <Text
+              variant="value"
+              align={isLargeText ? 'left' : 'right'}
+              style={!isLargeText && styles.detailValue}
+            >
               {formatAnswerValue(value, formatOptions)}
             </Text>
           }

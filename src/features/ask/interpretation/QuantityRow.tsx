@@ -64,7 +64,12 @@ export function QuantityRow({ tag, tagIndex, prompt, onPress }: QuantityRowProps
         value={
           <View style={[styles.value, !isLargeText && styles.inlineValue]}>
             {statusLabel && <Badge label={statusLabel} />}
-            <Text variant="value" color={color} align="right" style={styles.valueText}>
+            <Text
+              variant="value"
+              color={color}
+              align={isLargeText ? 'left' : 'right'}
+              style={styles.valueText}
+            >
               {valueText}
             </Text>
           </View>

@@ -9,7 +9,7 @@ import type { LabelSubject } from '../../../assistant/labels/labelSubject';
 import { Button, Text } from '../../../components/controls';
 import { useAnnouncement } from '../../../components/structure';
 import { useServices } from '../../../services/ServicesProvider';
-import { radius, sizes, spacing } from '../../../theme';
+import { radius, sizes, spacing, useLayout } from '../../../theme';
 
 const UNAVAILABLE_MESSAGE = 'Assistant unavailable';
 
@@ -33,6 +33,7 @@ interface LabelSuggestionProps {
 
 export function LabelSuggestion({ subject, onAccept }: LabelSuggestionProps): ReactNode {
   const { assistant } = useServices();
+  const { isLargeText } = useLayout();
   const { data: label, isError } = useQuery({
     queryKey: ['labelSuggestion', subject],
     queryFn: () => requestLabel(assistant, subject),
@@ -41,7 +42,7 @@ export function LabelSuggestion({ subject, onAccept }: LabelSuggestionProps): Re
   useAnnouncement(label ? `Suggested: ${label}` : failureMessage);
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.stacked]}>
       <Text variant="caption" color="textSecondary">
         {label ? 'Suggested' : (failureMessage ?? 'Finding a label…')}
       </Text>
@@ -67,5 +68,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingLeft: spacing.xs,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   suggestion: { flexShrink: 1, borderRadius: radius.xxl, paddingHorizontal: spacing.lg },
 });

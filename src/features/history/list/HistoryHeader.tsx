@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { IconButton, Text } from '../../../components/controls';
 import { useHistoryCommands } from '../../../components/history/useHistoryCommands';
 import { useAppState } from '../../../state/appStateContext';
-import { MAX_DISPLAY_SCALE, spacing, useLayout } from '../../../theme';
+import { MAX_DISPLAY_SCALE, MaxFontScaleContext, spacing, useLayout } from '../../../theme';
 
 const HEADER_HEIGHT = 56;
 
@@ -41,7 +41,9 @@ export function HistoryHeader({
           {title}
         </Text>
         {isSearchInline && <View style={styles.inlineSearch}>{searchField}</View>}
-        <View style={styles.actions}>{actions}</View>
+        <View style={styles.actions}>
+          <MaxFontScaleContext value={MAX_DISPLAY_SCALE}>{actions}</MaxFontScaleContext>
+        </View>
       </View>
       {!isSearchInline && searchField && (
         <View style={[styles.search, { paddingHorizontal: screenMargin }]}>{searchField}</View>

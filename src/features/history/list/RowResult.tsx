@@ -41,7 +41,7 @@ function fitResult(content: RowResultContent, availableWidth: number): number {
   return fitFontSize(
     measureText(formatted.text, 'valueLarge'),
     companionWidths.reduce((remainingWidth, width) => remainingWidth - width, availableWidth),
-    MIN_FONT_SIZE * fontScale,
+    MIN_FONT_SIZE,
     MAX_FONT_SIZE * fontScale,
   );
 }

@@ -11,7 +11,15 @@ import { useHistoryCommands } from '../../../components/history/useHistoryComman
 import type { EntryFilter } from '../../../db/history/entryFilter';
 import type { EntryChange } from '../../../db/history/undoJournal';
 import { useEntryCount } from '../../../state/history/useHistoryQueries';
-import { createThemedStyles, sizes, spacing, useLayout } from '../../../theme';
+import {
+  createThemedStyles,
+  MAX_DISPLAY_SCALE,
+  MAX_TEXT_SCALE,
+  MaxFontScaleContext,
+  sizes,
+  spacing,
+  useLayout,
+} from '../../../theme';
 import { LabelEditor } from '../label/LabelEditor';
 
 interface SelectionToolbarProps {
@@ -26,13 +34,15 @@ export function SelectionToolbar(props: SelectionToolbarProps): ReactNode {
   const { filter, selectedCount, sharedLabel, onFinish } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { screenMargin } = useLayout();
+  const { isCompact, screenMargin } = useLayout();
   const { changeEntries } = useHistoryCommands();
   const [isLabelEditorOpen, setIsLabelEditorOpen] = useState(false);
   const [isChanging, setIsChanging] = useState(false);
   const pinnedCount = useEntryCount({ ...filter, pinned: true });
   const isAllPinned = selectedCount > 0 && pinnedCount === selectedCount;
   const isDisabled = selectedCount === 0 || isChanging;
+  // On a small screen, three stacked buttons would leave no height for the list.
+  const maxFontScale = isCompact ? MAX_DISPLAY_SCALE : MAX_TEXT_SCALE;
 
   async function changeSelection(change: EntryChange): Promise<boolean> {
     setIsChanging(true);
@@ -49,29 +59,31 @@ export function SelectionToolbar(props: SelectionToolbarProps): ReactNode {
         { paddingRight: insets.right, paddingBottom: Math.max(insets.bottom, spacing.sm) },
       ]}
     >
-      <ButtonRow style={[styles.buttons, { paddingHorizontal: screenMargin }]}>
-        <Button
-          variant="secondary"
-          icon={isAllPinned ? PinOff : Pin}
-          label={isAllPinned ? 'Unpin' : 'Pin'}
-          isDisabled={isDisabled}
-          onPress={() => changeSelection({ type: isAllPinned ? 'unpin' : 'pin' })}
-        />
-        <Button
-          variant="secondary"
-          icon={Tag}
-          label="Label"
-          isDisabled={isDisabled}
-          onPress={() => setIsLabelEditorOpen(true)}
-        />
-        <Button
-          variant="destructive"
-          icon={Trash}
-          label="Delete"
-          isDisabled={isDisabled}
-          onPress={() => changeSelection({ type: 'delete' })}
-        />
-      </ButtonRow>
+      <MaxFontScaleContext value={maxFontScale}>
+        <ButtonRow style={[styles.buttons, { paddingHorizontal: screenMargin }]}>
+          <Button
+            variant="secondary"
+            icon={isAllPinned ? PinOff : Pin}
+            label={isAllPinned ? 'Unpin' : 'Pin'}
+            isDisabled={isDisabled}
+            onPress={() => changeSelection({ type: isAllPinned ? 'unpin' : 'pin' })}
+          />
+          <Button
+            variant="secondary"
+            icon={Tag}
+            label="Label"
+            isDisabled={isDisabled}
+            onPress={() => setIsLabelEditorOpen(true)}
+          />
+          <Button
+            variant="destructive"
+            icon={Trash}
+            label="Delete"
+            isDisabled={isDisabled}
+            onPress={() => changeSelection({ type: 'delete' })}
+          />
+        </ButtonRow>
+      </MaxFontScaleContext>
       <LabelEditor
         isOpen={isLabelEditorOpen}
         savedLabel={sharedLabel}

@@ -78,6 +78,27 @@ export function ItemRow({
     return isLargeText || text.length <= maxLength ? caption : undefined;
   }
 
+  const outcome = comparedItem && (
+    <View style={[styles.outcome, isLargeText ? styles.stackedOutcome : styles.inlineOutcome]}>
+      {isCheapest &&
+        (isNarrow ? (
+          <View accessible role="img" aria-label="Cheapest">
+            <Icon icon={Check} size={17} color="accent" />
+          </View>
+        ) : (
+          <Badge label="Cheapest" isAccented />
+        ))}
+      <Text
+        variant="label"
+        weight={isCheapest ? 600 : 500}
+        color={isCheapest ? 'accent' : 'textSecondary'}
+        style={styles.unitPrice}
+      >
+        {comparedItem.unitPriceText}
+      </Text>
+    </View>
+  );
+
   return (
     <View style={[styles.card, isCheapest && styles.cheapestCard]}>
       <View style={[styles.titleRow, !onRemove && styles.titleRowWithoutButton]}>
@@ -90,26 +111,7 @@ export function ItemRow({
           maxLength={MAX_NAME_LENGTH}
           style={styles.name}
         />
-        <View style={[styles.outcome, isLargeText && styles.stackedOutcome]}>
-          {isCheapest &&
-            (isNarrow ? (
-              <View accessible role="img" aria-label="Cheapest">
-                <Icon icon={Check} size={17} color="accent" />
-              </View>
-            ) : (
-              <Badge label="Cheapest" isAccented />
-            ))}
-          {comparedItem && (
-            <Text
-              variant="label"
-              weight={isCheapest ? 600 : 500}
-              color={isCheapest ? 'accent' : 'textSecondary'}
-              style={styles.unitPrice}
-            >
-              {comparedItem.unitPriceText}
-            </Text>
-          )}
-        </View>
+        {!isLargeText && outcome}
         {onRemove && (
           <IconButton
             icon={X}
@@ -120,6 +122,7 @@ export function ItemRow({
           />
         )}
       </View>
+      {isLargeText && outcome}
       <View style={[styles.cells, !isLargeText && styles.inlineCells]}>
         <NumberCell
           {...cellProps}
@@ -166,18 +169,12 @@ const useStyles = createThemedStyles((colors) => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg - OUTLINE_WIDTH },
   titleRowWithoutButton: { paddingRight: spacing.lg - OUTLINE_WIDTH },
   name: { flex: 1, minHeight: sizes.touchTarget },
-  outcome: {
-    maxWidth: '62%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.sm,
-  },
+  outcome: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  inlineOutcome: { maxWidth: '62%', paddingLeft: spacing.sm },
   stackedOutcome: {
-    flexDirection: 'column',
-    alignItems: 'flex-end',
-    gap: spacing.xs,
-    paddingVertical: spacing.sm,
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.lg - OUTLINE_WIDTH,
+    paddingBottom: spacing.sm,
   },
   unitPrice: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   cells: { gap: 6, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },

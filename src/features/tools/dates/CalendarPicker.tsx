@@ -7,7 +7,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Button, Icon, IconButton, Text } from '../../../components/controls';
 import { addToDate, type CalendarDate, getDateParts, MONTH_NAMES } from '../../../math/dates';
-import { MAX_DISPLAY_SCALE, sizes, spacing, useLayout } from '../../../theme';
+import { MAX_DISPLAY_SCALE, MaxFontScaleContext, sizes, spacing, useLayout } from '../../../theme';
 import { MonthChooser } from './MonthChooser';
 import { MonthGrid } from './MonthGrid';
 
@@ -68,7 +68,9 @@ export function CalendarPicker({
           </Text>
           <Icon icon={isChoosingMonth ? ChevronUp : ChevronDown} size={17} color="accent" />
         </Pressable>
-        <Button label="Today" variant="plain" isSmall onPress={selectToday} />
+        <MaxFontScaleContext value={MAX_DISPLAY_SCALE}>
+          <Button label="Today" variant="plain" isSmall onPress={selectToday} />
+        </MaxFontScaleContext>
         <IconButton
           icon={ChevronLeft}
           label="Previous month"

@@ -10,7 +10,7 @@ import {
   MIN_YEAR,
   MONTH_NAMES,
 } from '../../../math/dates';
-import { spacing } from '../../../theme';
+import { spacing, useLayout } from '../../../theme';
 import { NO_SYMBOLS, useToolField } from '../fields/useToolField';
 
 interface MonthChooserProps {
@@ -21,6 +21,7 @@ interface MonthChooserProps {
 
 /** Jumps the calendar to any month of a typed year. */
 export function MonthChooser({ monthDate, onSelect }: MonthChooserProps): ReactNode {
+  const { isLargeText } = useLayout();
   const current = getDateParts(monthDate);
   const [yearText, setYearText] = useState(String(current.year));
   const year = /^\s*\d+\s*$/.test(yearText) ? Number(yearText) : NaN;
@@ -49,7 +50,7 @@ export function MonthChooser({ monthDate, onSelect }: MonthChooserProps): ReactN
             isSmall
             isDisabled={!date}
             onPress={() => date && onSelect(date)}
-            style={styles.month}
+            style={[styles.month, isLargeText && styles.wideMonth]}
           />
         ))}
       </View>
@@ -66,4 +67,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   month: { flexGrow: 1, flexBasis: '21%' },
+  wideMonth: { flexBasis: '30%' },
 });

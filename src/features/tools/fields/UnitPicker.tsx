@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon, SearchField, Text } from '../../../components/controls';
+import { FittedText } from '../../../components/numbers/FittedText';
 import { BottomSheet, EmptyState, ListGroup, SectionHeader } from '../../../components/structure';
 import { getCategoryUnits, searchUnits, type Unit, type UnitCategory } from '../../../math/units';
 import { createThemedStyles, sizes, spacing, useLayout } from '../../../theme';
@@ -119,16 +120,10 @@ interface UnitOptionProps {
   onPress: () => void;
 }
 
-function UnitOption({
-  symbol,
-  name,
-  previewText,
-  isSelected,
-  onPress,
-}: UnitOptionProps): ReactNode {
+function UnitOption(props: UnitOptionProps): ReactNode {
+  const { name, previewText, isSelected, onPress } = props;
   const styles = useStyles();
-  const { fontScale } = useLayout();
-  const secondaryColor = isSelected ? 'accent' : 'textSecondary';
+  const { isLargeText } = useLayout();
   return (
     <Pressable
       role="radio"
@@ -142,6 +137,38 @@ function UnitOption({
         pressed && styles.pressed,
       ]}
     >
+      {isLargeText ? <StackedOptionContent {...props} /> : <InlineOptionContent {...props} />}
+    </Pressable>
+  );
+}
+
+function UnitName({ name, isSelected }: Pick<UnitOptionProps, 'name' | 'isSelected'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.name}>
+      <Text
+        weight={isSelected ? 600 : 400}
+        color={isSelected ? 'accent' : 'textPrimary'}
+        style={styles.shrinking}
+      >
+        {name}
+      </Text>
+      {isSelected && <Icon icon={Check} size={17} color="accent" />}
+    </View>
+  );
+}
+
+function InlineOptionContent({
+  symbol,
+  name,
+  previewText,
+  isSelected,
+}: UnitOptionProps): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useLayout();
+  const secondaryColor = isSelected ? 'accent' : 'textSecondary';
+  return (
+    <>
       <Text
         variant="label"
         size={13}
@@ -152,23 +179,34 @@ function UnitOption({
         {symbol}
       </Text>
       <View style={styles.texts}>
-        <View style={styles.name}>
-          <Text
-            weight={isSelected ? 600 : 400}
-            color={isSelected ? 'accent' : 'textPrimary'}
-            style={styles.shrinking}
-          >
-            {name}
-          </Text>
-          {isSelected && <Icon icon={Check} size={17} color="accent" />}
-        </View>
+        <UnitName name={name} isSelected={isSelected} />
         {previewText ? (
           <Text size={15} color={secondaryColor} style={styles.preview}>
             {previewText}
           </Text>
         ) : null}
       </View>
-    </Pressable>
+    </>
+  );
+}
+
+function StackedOptionContent({
+  symbol,
+  name,
+  previewText,
+  isSelected,
+}: UnitOptionProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.stackedTexts}>
+      <UnitName name={name} isSelected={isSelected} />
+      <FittedText
+        text={previewText ? `${previewText} ${symbol}` : symbol}
+        variant="label"
+        weight={400}
+        color={isSelected ? 'accent' : 'textSecondary'}
+      />
+    </View>
   );
 }
 
@@ -193,6 +231,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  stackedTexts: { flex: 1 },
   name: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinking: { flexShrink: 1 },
   preview: { flexShrink: 1, marginLeft: 'auto', fontVariant: ['tabular-nums'] },

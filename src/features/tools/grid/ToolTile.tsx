@@ -8,6 +8,8 @@ import { ToolIllustration } from './ToolIllustration';
 
 const TABLET_SCALE = 1.3;
 const WIDTH_PER_FONT_POINT = 27;
+/** The largest font scale at which "Percentages" fits a tile of the two-column grid. */
+const MAX_TITLE_SCALE = 1.7;
 
 interface ToolTileProps {
   toolId: ToolId;
@@ -35,6 +37,7 @@ export function ToolTile({ toolId, onPress }: ToolTileProps): ReactNode {
             variant="label"
             size={isTablet ? 16 : phoneFontSize}
             weight={600}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
             style={!isTablet && styles.title}
           >
             {title}

@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SaveButton } from '../../../components/history/SaveButton';
-import { sizes, spacing, useLayout } from '../../../theme';
+import { MAX_DISPLAY_SCALE, MaxFontScaleContext, sizes, spacing, useLayout } from '../../../theme';
 import { useActiveField } from '../fields/activeField';
 import { KeyboardToolbar } from './KeyboardToolbar';
 import type { ToolSave } from './useToolSave';
@@ -27,7 +27,9 @@ export function ToolFooter({ save }: { save: ToolSave }): ReactNode {
     <KeyboardStickyView enabled={activeField !== null} offset={{ opened: insets.bottom }}>
       {activeField ? (
         <View style={{ paddingBottom: insets.bottom }}>
-          <KeyboardToolbar field={activeField} save={save} />
+          <MaxFontScaleContext value={MAX_DISPLAY_SCALE}>
+            <KeyboardToolbar field={activeField} save={save} />
+          </MaxFontScaleContext>
         </View>
       ) : (
         <View style={buttonStyle}>

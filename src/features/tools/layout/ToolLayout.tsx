@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useLayout } from '../../../theme';
+import { MAX_DISPLAY_SCALE, MaxFontScaleContext, useLayout } from '../../../theme';
 import type { ToolId } from '../../../tool-catalog';
 import type { ToolEvaluation } from '../form/toolEvaluation';
 import { AnimatedHeight } from './AnimatedHeight';
@@ -14,6 +14,9 @@ import {
 import { ToolFrame } from './ToolFrame';
 import { useHeaderCollapse } from './useHeaderCollapse';
 import { useToolSave } from './useToolSave';
+
+/** In portrait the header does not scroll, so larger text would leave no height for the form. */
+const MAX_HEADER_SCALE = 1.5;
 
 interface ToolLayoutProps<Id extends ToolId> extends Omit<
   ResultHeaderProps,
@@ -38,7 +41,7 @@ export function ToolLayout<Id extends ToolId>({
   children,
   ...headerProps
 }: ToolLayoutProps<Id>): ReactNode {
-  const { isLandscape } = useLayout();
+  const { isCompact, isLandscape } = useLayout();
   const save = useToolSave(toolId, evaluation);
   const { isCollapsed, onFormScroll, onExpandedLayout } = useHeaderCollapse();
   useResultAnnouncement(evaluation);
@@ -57,7 +60,9 @@ export function ToolLayout<Id extends ToolId>({
       {landscapeChart}
     </ScrollView>
   ) : (
-    <AnimatedHeight>{header}</AnimatedHeight>
+    <MaxFontScaleContext value={isCompact ? MAX_DISPLAY_SCALE : MAX_HEADER_SCALE}>
+      <AnimatedHeight>{header}</AnimatedHeight>
+    </MaxFontScaleContext>
   );
 
   return (

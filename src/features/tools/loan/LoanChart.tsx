@@ -60,8 +60,10 @@ export const LoanChart = memo(function LoanChart({
         <Text role="heading" variant="label" weight={600} style={styles.title}>
           {selectedYear ? `Year ${selectedYear.year}` : 'Paid each year'}
         </Text>
-        <LegendLabel label="Principal" swatch="accent" />
-        <LegendLabel label="Interest" swatch="chartMuted" />
+        <View style={styles.legend}>
+          <LegendLabel label="Principal" swatch="accent" />
+          <LegendLabel label="Interest" swatch="chartMuted" />
+        </View>
       </View>
       {chart}
     </View>
@@ -79,5 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
   },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  legend: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   title: { flexGrow: 1 },
 }));

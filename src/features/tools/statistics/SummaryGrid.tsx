@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/controls';
 import { ListGroup, SectionHeader } from '../../../components/structure';
-import { sizes, spacing } from '../../../theme';
+import { sizes, spacing, useLayout } from '../../../theme';
 import type { DetailRow } from '../form/toolEvaluation';
+import { DetailList } from '../layout/DetailList';
 
 /** Each row holds one or two statistics. A pair too long for one line takes two. */
 export function SummaryGrid({ rows }: { rows: DetailRow[][] }): ReactNode {
+  const { isLargeText } = useLayout();
+  if (isLargeText) return <DetailList title="Summary" rows={rows.flat()} />;
   return (
     <View>
       <SectionHeader title="Summary" />
