@@ -7,6 +7,7 @@ import { parseArgs } from 'node:util';
 import { LOW_CONFIDENCE_THRESHOLD } from '../src/assistant/interpretation';
 import { runAskCase, type AskCase, type CaseResult } from './assistant/askCase';
 import { BUNDLED_MODEL_DIRECTORY, createNodeAssistant } from './assistant/createNodeAssistant';
+import { readJsonLines } from './engine-cases/readJsonLines';
 
 const DEFAULT_CASES_PATH = 'test/cases/ask-everyday.jsonl';
 
@@ -81,8 +82,8 @@ async function evaluateAssistant(): Promise<void> {
   const outputLines: string[] = [];
   for (const casesPath of positionals.length > 0 ? positionals : [DEFAULT_CASES_PATH]) {
     const results: CaseResult[] = [];
-    for (const line of readFileSync(casesPath, 'utf8').trim().split('\n')) {
-      results.push(await runAskCase(assistant, JSON.parse(line) as AskCase));
+    for (const askCase of readJsonLines<AskCase>(casesPath)) {
+      results.push(await runAskCase(assistant, askCase));
     }
     console.log(`\n${casesPath}`);
     if (options.failures) results.filter((result) => !result.isCorrect).forEach(printFailure);

@@ -46,7 +46,7 @@ function isExpectedValue(value: string, expected: string, { topic, tolerance }: 
   return value === expected || Math.abs(Number(value) - Number(expected)) <= maxError;
 }
 
-export function isExpectedAnswer(values: string[] | null, askCase: AskCase): boolean {
+function isExpectedAnswer(values: string[] | null, askCase: AskCase): boolean {
   if (values === null) return askCase.expectedAnswers === null;
   return (askCase.expectedAnswers ?? []).some(
     (expected) =>

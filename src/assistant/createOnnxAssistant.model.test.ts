@@ -46,9 +46,9 @@ describe('the bundled files', () => {
 
 describe('accuracy', () => {
   it.each([
-    ['ask-everyday', 0.94],
-    ['ask-fresh-1', 0.92],
-    ['ask-fresh-stories-1', 0.75],
+    ['ask-everyday', 0.96],
+    ['ask-fresh-3', 0.93],
+    ['ask-fresh-stories-3', 0.85],
   ])('on %s is at least %d', async (name, minAccuracy) => {
     const cases = readCases(name);
     let correctCount = 0;
@@ -98,6 +98,10 @@ describe('interpret', () => {
     ['80 dollars in yen', 'needs_live_data'],
   ])('declines "%s" as %s', async (question, intent) => {
     expect((await interpret(question)).intent).toBe(intent);
+  });
+
+  it('selects a concept of the library', async () => {
+    expect((await interpret('what is the pythagorean theorem')).intent).toBe('explain');
   });
 
   it('reads "that" as the last answer', async () => {

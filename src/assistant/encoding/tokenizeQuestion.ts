@@ -20,6 +20,8 @@ const TITLE_PATTERN = /\b(?:mrs?|ms|dr|st|vs)$/;
 // These numbers have fixed roles in many questions: base 2, 12 months, 360 degrees.
 const FAMILIAR_VALUES = new Set([0, 1, 2, 3, 8, 10, 12, 16, 100]);
 
+const QUARTILE_PERCENTILES = new Set([25, 75]);
+
 const getLemma = memoize((word) => stemWord(word.replace(/'s$/, '').replace("'", '')));
 
 function tokenizeText(question: string, searchText: string, start: number, end: number): Token[] {
@@ -45,6 +47,8 @@ function getEntityWord(entity: Entity): string {
   if (entity.kind === 'money') return entity.currency === '¢' ? '<cents>' : '<money>';
   if (entity.kind === 'number') {
     if (entity.notation === 'multiplier' || text.startsWith('hal')) return text.split(' ')[0];
+    if (entity.notation === 'ordinal' && QUARTILE_PERCENTILES.has(entity.numericValue))
+      return `<${entity.numericValue}th>`;
     if (text.includes('dozen')) return '<dozens>';
     return FAMILIAR_VALUES.has(entity.numericValue) ? `<${entity.numericValue}>` : '<number>';
   }

@@ -76,6 +76,13 @@ describe('numbers', () => {
     );
   });
 
+  it.each(['log2 of', 'my 401k', 'find Q3'])(
+    'does not read the digits of the name in "%s"',
+    (question) => {
+      expect(extractValues(question)).toEqual([]);
+    },
+  );
+
   it('reads a comma as the decimal mark in a decimal-comma locale', () => {
     expect(extractValues('3,75 or 1.250', { decimalSeparator: ',' })).toEqual(['3.75', '1250']);
   });

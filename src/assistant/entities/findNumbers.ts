@@ -20,9 +20,9 @@ const START_PATTERN = new RegExp(
   `\\d+|(?<![a-z\\d.])\\.\\d|[${VULGAR_FRACTION_CHARACTERS}]|\\b(?:${FIRST_WORDS})\\b`,
   'g',
 );
-// Digits that belong to a name: m2, ft^3, log2, L/100 km.
+// Digits that belong to a name: m2, ft^3, log2, Q3, L/100 km, 401k.
 const NAME_DIGITS_PATTERN =
-  /(?<=\b(?:[ckm]?m|ft|in|yd|mi)\^?|\d(?:[ckm]?m|ft)\^?)[23](?![\d.x])|(?<=\blog)(?:2|10)(?=[ (])|(?<=(?:\b|\d)(?:l|lit[er]{2}s?) ?(?:\/|per) ?)100(?= ?k)/y;
+  /(?<=\b(?:[ckm]?m|ft|in|yd|mi)\^?|\d(?:[ckm]?m|ft)\^?)[23](?![\d.x])|(?<=\bq)[1-4]\b|(?<=\blog)(?:2|10)(?=[ (])|(?<=(?:\b|\d)(?:l|lit[er]{2}s?) ?(?:\/|per) ?)100(?= ?k)|(?<![$€£])(?:401(?=k|\(k)|403(?=b|\(b))/y;
 const PRONOUN_ONE_PATTERN =
   /(?<=\b(?:which|each|every|no|other|first|second|third|last|big|bigger|small|smaller|large|larger|cheaper) )one\b(?![ -](?:half|third|quarter|fourth|hundred|thousand|dollar|pound|hour|gallon))/y;
 const ORDINAL_SUFFIX_PATTERN = /(?:st|nd|rd|th)\b/y;
@@ -55,7 +55,7 @@ function getSuffixScale(text: string, index: number, hasCurrency: boolean): numb
   if (letter === 'k') {
     const isConversion = /\dk (?:\w+ ){0,3}(?:celsius|fahrenheit|[cf]|miles|mi)\b/.test(text);
     const hasSingleNumber = text.match(/[\d._]+/g)?.length === 1;
-    return (isConversion && hasSingleNumber) || /k ?[-+].*=/.test(text) ? null : scale;
+    return (isConversion && hasSingleNumber) || /k ?[-+].*=|\bk\b/.test(text) ? null : scale;
   }
   const isFinancial = /[$€£%]|\dk\b|percent|pct|dollar|mortgage|loan|people|population/.test(text);
   return isFinancial && !LENGTH_CONTEXT_PATTERN.test(text) ? scale : null;

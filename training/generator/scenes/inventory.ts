@@ -172,11 +172,14 @@ function askForHiddenNumber(inventory: Inventory, target: Holding): Problem | nu
   if (isAmbiguous || !isStated) return null;
   scene.facts.splice(0, Infinity, ...scene.facts.map((fact) => fact.replace(pattern, 'some')));
 
+  // "Mia lost 5 and has 22 left" needs no opening "Mia had some".
+  const canOmitOpening = !scene.facts[0].includes('@') && !/^ ?s?he /.test(scene.facts[1] ?? '');
+  if (canOmitOpening && hidden === initial && scene.random.nextBoolean(0.7)) scene.facts.shift();
   const finalAmount = scene.createNumber(target.amount.value);
   const fields = { ...getFields(inventory, target), n: finalAmount };
   scene.addFact(
     target.owner
-      ? 'now {name} has {n} {things}|{name} (now has|ends up with|is left with) {n} {things}'
+      ? 'now {name} has {n} {things}|{who} has {n} [{things}] (left|now)|{name} (now has|ends up with|is left with) {n} {things}'
       : '(now there are|there are now|that makes) {n} {things} [in the {place}]',
     fields,
   );
@@ -209,6 +212,32 @@ function askForHiddenNumber(inventory: Inventory, target: Holding): Problem | nu
   return { question: scene.render(template, fields), answer };
 }
 
+/** Asks about what was there at the start, or about the losses alone, and not about what remains. */
+function askAboutHistory(inventory: Inventory, target: Holding): Problem | null {
+  const { scene, holdings } = inventory;
+  const losses = target.changes.filter(({ isGain }) => !isGain).map(({ amount }) => amount);
+  if (!target.owner || losses.length === 0) return null;
+  const fields = getFields(inventory, target);
+  const other = holdings.find((holding) => holding !== target && holding.owner === target.owner);
+  if (!other) {
+    const question = scene.render(
+      'how many {things} (did {name} (lose|part with|get rid of)|are gone) [<total>]',
+      fields,
+    );
+    return { question, answer: addAmounts(losses) };
+  }
+  const pair = [target, other].map(({ kind, initialAmount }) => ({
+    label: kind,
+    amount: initialAmount,
+  }));
+  return askForDifference(
+    scene,
+    pair,
+    'how many {more} {first} than {second} did {name} (have <initially>|start with)',
+    fields,
+  );
+}
+
 /** People or a location hold things of several kinds, which then change in any order. */
 export function composeInventory(scene: Scene): Problem | null {
   const inventory = createInventory(scene);
@@ -238,6 +267,8 @@ export function composeInventory(scene: Scene): Problem | null {
         ? askForTotal(inventory, target, sameOwner, kinds.collectiveName)
         : null,
     () => askToCompare(inventory, target),
+    () => askAboutHistory(inventory, target),
+    () => askForHiddenNumber(inventory, target),
     () => askForHiddenNumber(inventory, target),
     () =>
       target.owner && holdings.length === 1
