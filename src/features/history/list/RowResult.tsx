@@ -91,5 +91,5 @@ export function RowResult({ content, availableWidth }: RowResultProps): ReactNod
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: GAP + 2 },
   value: { flexDirection: 'row', alignItems: 'baseline', flexShrink: 1, gap: GAP - 2 },
-  number: { flexShrink: 1 },
+  number: { flexShrink: 1, minWidth: 0 },
 });
