@@ -118,11 +118,12 @@ const useStyles = createThemedStyles((colors) => ({
   toolbar: { paddingLeft: spacing.xl, paddingRight: spacing.md, marginBottom: 2 },
 
   compactHeader: { paddingLeft: spacing.md, paddingRight: spacing.xs },
-  // The badges' touch target overlaps the display's empty corner.
+  // The badges' touch target overlaps its neighbors, since the display has no height to spare.
   compactBadges: {
     alignSelf: 'flex-start',
     paddingLeft: spacing.lg,
-    marginBottom: -spacing.xl,
+    marginTop: -6,
+    marginBottom: -10,
     zIndex: 1,
   },
   compactDisplay: { flex: 1, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },

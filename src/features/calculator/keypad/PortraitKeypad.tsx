@@ -25,6 +25,8 @@ const SCIENTIFIC_HEIGHT = getGridHeight(
   COMPACT_KEY_GAP,
 );
 const COMPACT_BASIC_HEIGHT = getGridHeight(BASIC_ROW_COUNT, COMPACT_KEY_HEIGHT, COMPACT_KEY_GAP);
+/** On a small phone the handle's touch target reaches this far above the panel, into the display. */
+const HANDLE_OVERLAP = 12;
 
 interface KeysProps extends KeypadProps {
   isOpen: boolean;
@@ -40,15 +42,19 @@ export function PortraitKeypad(props: KeypadProps): ReactNode {
 
   return (
     <GestureDetector gesture={dragGesture}>
-      <View collapsable={false}>
+      <View collapsable={false} style={isCompact && styles.overlappingKeypad}>
         <InputPanel style={isCompact ? styles.compactPanel : styles.panel}>
-          <PanelHandle isOpen={isOpen} onPress={() => setIsOpen(!isOpen)} />
           {props.layout.keypad === 'stacked' ? (
             <StackedKeys {...props} isOpen={isOpen} progress={progress} />
           ) : (
             <ReplacingKeys {...props} isOpen={isOpen} progress={progress} onKeyUsed={closePanel} />
           )}
         </InputPanel>
+        <PanelHandle
+          isOpen={isOpen}
+          onPress={() => setIsOpen(!isOpen)}
+          style={[styles.handle, isCompact && styles.compactHandle]}
+        />
       </View>
     </GestureDetector>
   );
@@ -118,8 +124,19 @@ function ReplacingKeys(props: KeysProps & { onKeyUsed: () => void }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  compactPanel: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
+  overlappingKeypad: { marginTop: -HANDLE_OVERLAP, paddingTop: HANDLE_OVERLAP },
+  handle: { position: 'absolute', top: 0, left: 0, right: 0 },
+  compactHandle: { paddingTop: HANDLE_OVERLAP },
+  panel: {
+    paddingTop: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  compactPanel: {
+    paddingTop: sizes.touchTarget - HANDLE_OVERLAP,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   clipped: { overflow: 'hidden' },
   stackedScientific: { height: SCIENTIFIC_HEIGHT },
   memoryRow: { height: sizes.touchTarget, flexDirection: 'row' },

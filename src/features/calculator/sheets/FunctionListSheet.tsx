@@ -18,7 +18,6 @@ import { useFormatOptions, useSettings } from '../../../state/settings/useSettin
 import { spacing, useLayout } from '../../../theme';
 import { FUNCTION_CATEGORIES, type FunctionEntry, searchFunctions } from './functionCatalog';
 
-const ENTRY_COUNT = FUNCTION_CATEGORIES.flatMap((category) => category.entries).length;
 const EXAMPLE_PRECISION = 4;
 
 interface FunctionListSheetProps {
@@ -46,11 +45,7 @@ export function FunctionListSheet({ isOpen, onClose }: FunctionListSheetProps): 
 
   const header = (
     <View style={styles.header}>
-      <SearchField
-        label={`Search ${ENTRY_COUNT} functions and constants`}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SearchField label="Search functions" value={query} onChangeText={setQuery} />
       <ScrollView
         horizontal
         role="radiogroup"
