@@ -96,6 +96,7 @@ describe('interpret', () => {
     ['explain photosynthesis', 'out_of_scope'],
     ['', 'out_of_scope'],
     ['80 dollars in yen', 'needs_live_data'],
+    ['what is 75 dollars in euros', 'needs_live_data'],
   ])('declines "%s" as %s', async (question, intent) => {
     expect((await interpret(question)).intent).toBe(intent);
   });

@@ -3,6 +3,10 @@ import { z } from 'zod';
 /** Below this confidence the interpretation card says that it is unsure. */
 export const LOW_CONFIDENCE_THRESHOLD = 0.5;
 
+export const OUT_OF_SCOPE_INTENT = 'out_of_scope';
+export const LIVE_DATA_INTENT = 'needs_live_data';
+export const DECLINING_INTENTS = [OUT_OF_SCOPE_INTENT, LIVE_DATA_INTENT];
+
 const spanSchema = z.object({ start: z.int().nonnegative(), end: z.int().nonnegative() });
 
 const quantitySchema = z.object({

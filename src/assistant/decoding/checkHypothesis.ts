@@ -3,9 +3,9 @@ import { buildCandidate } from '../answer/buildCandidate';
 import { computeAnswer } from '../answer/computeAnswer';
 import type { QuestionContext } from '../assistant';
 import { isNumberEntity, type Entity } from '../entities/entity';
-import type { Candidate } from '../interpretation';
+import { type Candidate, DECLINING_INTENTS } from '../interpretation';
 import { listEntityIndexes } from './formula';
-import { DECLINING_INTENTS, type DecodingInput, type Hypothesis } from './listHypotheses';
+import type { DecodingInput, Hypothesis } from './listHypotheses';
 
 export interface CheckedHypothesis {
   candidate: Candidate;

@@ -1,12 +1,14 @@
 import type { QuestionContext } from '../assistant';
-import { interpretationSchema, type AiInterpretation, type Candidate } from '../interpretation';
-import { checkHypothesis } from './checkHypothesis';
 import {
   DECLINING_INTENTS,
-  listHypotheses,
+  interpretationSchema,
+  LIVE_DATA_INTENT,
   OUT_OF_SCOPE_INTENT,
-  type DecodingInput,
-} from './listHypotheses';
+  type AiInterpretation,
+  type Candidate,
+} from '../interpretation';
+import { checkHypothesis } from './checkHypothesis';
+import { listHypotheses, type DecodingInput } from './listHypotheses';
 
 interface RankedCandidate {
   candidate: Candidate;
@@ -23,6 +25,11 @@ const MIN_ALTERNATIVE_SHARE = 0.002;
 const UNLISTED_WEIGHT = 0.01;
 /** Above 1, lowers every confidence. Fitted on questions that the generator did not write. */
 const CONFIDENCE_EXPONENT = 2;
+/**
+ * The public out-of-scope text includes questions that need live data, so the model underrates
+ * that intent. With this share of a declined question's weight, it is given as the reason.
+ */
+const MIN_LIVE_DATA_SHARE = 0.05;
 
 const NOT_UNDERSTOOD: Candidate = {
   intent: OUT_OF_SCOPE_INTENT,
@@ -66,10 +73,15 @@ export async function decodeInterpretation(
       ...candidate,
       confidence: (weight / totalWeight) ** CONFIDENCE_EXPONENT,
     }));
+  if (DECLINING_INTENTS.includes(best.intent)) {
+    const needsLiveData = rankedCandidates.some(
+      ({ candidate, weight }) =>
+        candidate.intent === LIVE_DATA_INTENT && weight >= totalWeight * MIN_LIVE_DATA_SHARE,
+    );
+    return needsLiveData ? { ...best, intent: LIVE_DATA_INTENT } : best;
+  }
   const alternatives = others
     .filter(({ intent }) => !DECLINING_INTENTS.includes(intent))
     .slice(0, MAX_ALTERNATIVE_COUNT);
-  return interpretationSchema.parse(
-    DECLINING_INTENTS.includes(best.intent) ? best : { ...best, alternatives },
-  );
+  return interpretationSchema.parse({ ...best, alternatives });
 }

@@ -1,5 +1,6 @@
 import type { Entity } from '../entities/entity';
 import { getIntent, INTENT_IDS } from '../intents/registry';
+import { DECLINING_INTENTS, OUT_OF_SCOPE_INTENT } from '../interpretation';
 import type { IntentPrediction, ModelOutput } from '../runModel';
 import { assignRoles, listRoleOptions } from './assignRoles';
 import { createFormula, listEntityIndexes } from './formula';
@@ -23,8 +24,6 @@ export interface DecodingInput {
   vocabulary: Vocabulary;
 }
 
-export const OUT_OF_SCOPE_INTENT = 'out_of_scope';
-export const DECLINING_INTENTS = [OUT_OF_SCOPE_INTENT, 'needs_live_data'];
 const MIN_CONCEPT_PROBABILITY = 0.45;
 
 function createHypothesis(intent: string, probability: number): Hypothesis {

@@ -10,7 +10,9 @@ import {
 import { ASSISTANT_TIMEOUT_MS } from '../../assistant/assistantTimeout';
 import {
   type Candidate,
+  DECLINING_INTENTS,
   interpretationSchema,
+  LIVE_DATA_INTENT,
   LOW_CONFIDENCE_THRESHOLD,
 } from '../../assistant/interpretation';
 import { getFailureMessage } from './getFailureMessage';
@@ -58,7 +60,7 @@ export function isSubmittable(question: string): boolean {
 }
 
 function isAnswerable({ intent }: Candidate): boolean {
-  return intent !== 'out_of_scope' && intent !== 'needs_live_data';
+  return !DECLINING_INTENTS.includes(intent);
 }
 
 async function interpretQuestion(context: AskContext): Promise<Interpretation> {
@@ -67,7 +69,7 @@ async function interpretQuestion(context: AskContext): Promise<Interpretation> {
   if (!parsed.success) return { candidates: [], failure: 'not_understood' };
 
   const { alternatives = [], ...candidate } = parsed.data;
-  if (candidate.intent === 'needs_live_data') return { candidates: [], failure: 'needs_live_data' };
+  if (candidate.intent === LIVE_DATA_INTENT) return { candidates: [], failure: 'needs_live_data' };
   if (!isAnswerable(candidate)) return { candidates: [], failure: 'not_understood' };
   const candidates = [candidate, ...alternatives.filter(isAnswerable)];
   return { candidates: candidates.slice(0, MAX_CANDIDATE_COUNT), failure: null };
