@@ -10,6 +10,12 @@ const ALTERNATIVE_UNIT_IDS = new Map([
   ['m', 'minute'],
 ]);
 
+/** Symbols that differ from a byte's only in case, and so are lost when case is folded. */
+const BIT_UNIT_IDS = new Map([
+  ['Mb', 'megabit'],
+  ['Gb', 'gigabit'],
+]);
+
 /** Folds case, British spelling, hyphens, periods, curly quotes and superscripts. */
 export function normalizeUnitName(text: string): string {
   return text
@@ -47,6 +53,8 @@ export function getUnitsBySpelling(): ReadonlyMap<string, readonly Unit[]> {
 
 /** Returns every unit that text can name, most likely first. A case-exact symbol (mW, MW) wins. */
 export function findUnits(text: string): Unit[] {
+  const bitUnitId = BIT_UNIT_IDS.get(text.trim());
+  if (bitUnitId) return [getUnit(bitUnitId)];
   const spelling = normalizeUnitName(text);
   const matches = getUnitsBySpelling().get(spelling) ?? [];
   const symbolMatches = matches.filter((unit) => unit.symbol === text.trim());

@@ -113,6 +113,8 @@ describe('findUnits', () => {
     ['mW', 'milliwatt'],
     ['MW', 'megawatt'],
     ['gb', 'gigabyte'],
+    ['MB', 'megabyte'],
+    ['Mb', 'megabit'],
     ['L/100km', 'liter-per-100-kilometers'],
   ])('reads %s as %s', (text, id) => {
     expect(findUnits(text)[0].id).toBe(id);
