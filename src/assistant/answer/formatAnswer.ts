@@ -37,11 +37,13 @@ export function formatAnswerResult({ results, separator }: Answer, options: Form
   return results.map((value) => formatAnswerValue(value, options)).join(separator);
 }
 
-/** True when the text of the primary result drops digits. Money is rounded to cents as a rule. */
+/** True when the text of value drops digits. Money is rounded to cents as a rule. */
+export function isValueRounded(value: AnswerValue, options: FormatOptions): boolean {
+  if (value.kind !== 'number' && value.kind !== 'percent') return false;
+  const precision = value.kind === 'percent' ? PERCENT_DECIMAL_PLACES : options.precision;
+  return formatValue(deserializeValue(value.value), { ...options, precision }).isRounded;
+}
+
 export function isAnswerRounded({ results }: Answer, options: FormatOptions): boolean {
-  return results.some((result) => {
-    if (result.kind !== 'number' && result.kind !== 'percent') return false;
-    const precision = result.kind === 'percent' ? PERCENT_DECIMAL_PLACES : options.precision;
-    return formatValue(deserializeValue(result.value), { ...options, precision }).isRounded;
-  });
+  return results.some((result) => isValueRounded(result, options));
 }

@@ -5,7 +5,11 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Answer } from '../../../assistant/answer/answer';
-import { formatAnswerResult, formatAnswerValue } from '../../../assistant/answer/formatAnswer';
+import {
+  formatAnswerResult,
+  formatAnswerValue,
+  isValueRounded,
+} from '../../../assistant/answer/formatAnswer';
 import { Text } from '../../../components/controls';
 import { Explanation } from '../../../components/explanation/Explanation';
 import { removeGrouping, toAsciiMinus } from '../../../components/numbers/clipboardText';
@@ -74,6 +78,7 @@ function AnswerDetails({ answer: { details, steps } }: { answer: Answer }): Reac
               align={isLargeText ? 'left' : 'right'}
               style={!isLargeText && styles.detailValue}
             >
+              {isValueRounded(value, formatOptions) ? '≈ ' : ''}
               {formatAnswerValue(value, formatOptions)}
             </Text>
           }

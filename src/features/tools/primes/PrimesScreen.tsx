@@ -27,7 +27,15 @@ function IntegerField(binding: FieldBinding): ReactNode {
   const { inputProps, visibleError } = useNumberField(binding);
   const scale = Math.min(1, FULL_SIZE_CHARACTER_COUNT / (inputProps.value?.length || 1));
   const size = Math.max(MIN_INPUT_FONT_SIZE, Math.floor(MAX_INPUT_FONT_SIZE * scale));
-  return <TextField {...inputProps} label="Whole number" size={size} errorMessage={visibleError} />;
+  return (
+    <TextField
+      {...inputProps}
+      label="Whole number"
+      placeholder="Try 360"
+      size={size}
+      errorMessage={visibleError}
+    />
+  );
 }
 
 export function PrimesScreen(): ReactNode {
