@@ -1,8 +1,11 @@
 import { computeAnswer } from '../../src/assistant/answer/computeAnswer';
 import type { Assistant, QuestionContext } from '../../src/assistant/assistant';
 import { getConcept } from '../../src/assistant/concepts/concepts';
-import { DECLINING_INTENTS } from '../../src/assistant/decoding/listHypotheses';
-import type { AiInterpretation, Candidate } from '../../src/assistant/interpretation';
+import {
+  type AiInterpretation,
+  type Candidate,
+  DECLINING_INTENTS,
+} from '../../src/assistant/interpretation';
 import { EVALUATION_CONTEXT } from './createNodeAssistant';
 
 export interface AskCase {
