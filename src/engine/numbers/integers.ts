@@ -1,4 +1,4 @@
-const MAX_SAFE_INTEGER = BigInt(Number.MAX_SAFE_INTEGER);
+export const MAX_SAFE_INTEGER = BigInt(Number.MAX_SAFE_INTEGER);
 const MIN_SAFE_INTEGER = -MAX_SAFE_INTEGER;
 /** Shifting a value of at least minValue by bitCount leaves a double's 53 bits. */
 const SHIFT_STEPS = [4096, 512, 64, 8].map((bitCount) => ({

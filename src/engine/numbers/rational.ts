@@ -6,6 +6,7 @@ import {
   getAbsoluteInteger,
   getPowerOfTen,
   isSafeInteger,
+  MAX_SAFE_INTEGER,
 } from './integers';
 
 const DECIMAL_PATTERN = /^([+-]?)(\d*)\.?(\d*)(?:[eE]([+-]?\d+))?$/;
@@ -85,8 +86,20 @@ export class Rational {
       }
     }
     if (text.length === startIndex) return null;
-    const gcd = calculateSafeGcd(magnitude, scale);
-    return new Rational(BigInt((sign * magnitude) / gcd), BigInt(scale / gcd));
+    return Rational.reduceInDoubles(sign * magnitude, scale);
+  }
+
+  /** Both arguments are safe integers, and denominator is positive. */
+  private static reduceInDoubles(numerator: number, denominator: number): Rational {
+    if (denominator === 1) return new Rational(BigInt(numerator), 1n);
+    const gcd = calculateSafeGcd(Math.abs(numerator), denominator);
+    return new Rational(BigInt(numerator / gcd), BigInt(denominator / gcd));
+  }
+
+  /** Reduces in doubles, which is several times as fast on Hermes. Null when a part does not fit. */
+  private static reduceIfSafe(numerator: bigint, denominator: bigint): Rational | null {
+    if (!isSafeInteger(numerator) || !isSafeInteger(denominator)) return null;
+    return Rational.reduceInDoubles(Number(numerator), Number(denominator));
   }
 
   /** Returns the shortest decimal that reads back as the finite double `value`. */
@@ -104,6 +117,13 @@ export class Rational {
   add(other: Rational): Rational {
     if (this.denominator === other.denominator) {
       return Rational.of(this.numerator + other.numerator, this.denominator);
+    }
+    if (haveSafeDenominators(this, other)) {
+      const safeSum = Rational.reduceIfSafe(
+        this.numerator * other.denominator + other.numerator * this.denominator,
+        this.denominator * other.denominator,
+      );
+      if (safeSum !== null) return safeSum;
     }
     // Knuth, TAOCP 4.5.1: only a factor of the denominators' gcd can cancel.
     const sharedFactor = calculateGcd(this.denominator, other.denominator);
@@ -123,6 +143,13 @@ export class Rational {
   }
 
   multiply(other: Rational): Rational {
+    if (haveSafeDenominators(this, other)) {
+      const safeProduct = Rational.reduceIfSafe(
+        this.numerator * other.numerator,
+        this.denominator * other.denominator,
+      );
+      if (safeProduct !== null) return safeProduct;
+    }
     const firstGcd = other.isInteger() ? 1n : calculateGcd(this.numerator, other.denominator);
     const secondGcd = this.isInteger() ? 1n : calculateGcd(other.numerator, this.denominator);
     return new Rational(
@@ -246,6 +273,11 @@ export class Rational {
       ? `${this.numerator}/${this.denominator}`
       : this.toFixed(decimalPlaces);
   }
+}
+
+/** Larger fractions are reduced before they are multiplied, which keeps their products small. */
+function haveSafeDenominators(first: Rational, second: Rational): boolean {
+  return first.denominator <= MAX_SAFE_INTEGER && second.denominator <= MAX_SAFE_INTEGER;
 }
 
 /** Returns the length of the decimal expansion of 1/denominator, or null when it repeats. */

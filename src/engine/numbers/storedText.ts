@@ -26,9 +26,6 @@ const EXACT_PATTERN = new RegExp(
 );
 const APPROXIMATE_PATTERN = new RegExp(`^~(-?${DECIMAL})(?:±(${DECIMAL}))?$`);
 
-/** Literals up to this length without an exponent are always small enough to be exact. */
-const SHORT_LITERAL_LENGTH = 100;
-
 const DESERIALIZATION_PASS: Pass = {
   angleUnit: 'rad',
   precision: STORED_DIGIT_COUNT,
@@ -41,10 +38,9 @@ const DESERIALIZATION_PASS: Pass = {
 
 /** Reads decimal text such as `-1.5E-3`. The result is exact unless that would be too large. */
 export function readDecimal(text: string, pass: Pass): Value {
+  const shortDecimal = Rational.parseShortDecimal(text);
+  if (shortDecimal !== null) return createExact(shortDecimal);
   const exponentIndex = text.search(/e/i);
-  if (exponentIndex < 0 && text.length <= SHORT_LITERAL_LENGTH) {
-    return createExact(Rational.parse(text));
-  }
   const mantissa = exponentIndex < 0 ? text : text.slice(0, exponentIndex);
   const exponent = exponentIndex < 0 ? 0 : Number(text.slice(exponentIndex + 1));
   if (!/[1-9]/.test(mantissa)) return ZERO;
