@@ -21,7 +21,7 @@ export function PeopleField({ peopleCount, ...binding }: PeopleFieldProps): Reac
   const field = useNumberField(binding);
   const cellWidth = Math.min(
     MAX_CELL_WIDTH,
-    sizes.touchTarget + spacing.xs + DIGIT_WIDTH * Math.max(0, binding.value.length - 2),
+    sizes.touchTarget + spacing.md + DIGIT_WIDTH * Math.max(0, binding.value.length - 2),
   );
   return (
     <View>
